@@ -1,0 +1,44 @@
+import type { Tool } from '@/constants/vocabulary';
+import categories from '@/content/categories.json';
+import controls from '@/content/controls.json';
+import domains from '@/content/domains.json';
+import { capitalized } from '@/lib/rules/format';
+import type { Weighted } from '@/lib/rules/scoring';
+
+/** One thing to answer, in any of the three assessments. */
+export type Prompt = Weighted & {
+  name: string;
+  /** What each answer, from 0 up, looks like in a real system. */
+  options: readonly string[];
+  /** What it takes to improve on an answer. */
+  advise: (answer: number) => string;
+};
+
+export const questionnaires: Record<Tool, Prompt[]> = {
+  scorecard: categories.map(({ id, name, owaspId, weight, ratings, firstFix }) => ({
+    id,
+    name,
+    weight,
+    group: owaspId,
+    options: ratings,
+    advise: () => firstFix,
+  })),
+  maturity: domains.flatMap((domain) =>
+    domain.questions.map(({ id, text, answers }) => ({
+      id,
+      name: text,
+      weight: 1,
+      group: domain.name,
+      options: answers,
+      advise: (answer: number) => answers[answer + 1] ?? '',
+    })),
+  ),
+  coverage: controls.map(({ id, name, group, weight, check }) => ({
+    id,
+    name,
+    weight,
+    group: capitalized(group),
+    options: [check, check],
+    advise: () => check,
+  })),
+};

@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { CONTROL_GROUPS, PHASES, SEVERITIES } from '@/constants/vocabulary';
+
+const id = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
+const text = z.string().min(1);
+
+export const categorySchema = z.strictObject({
+  id,
+  name: text,
+  owaspId: text,
+  previousId: text,
+  weight: z.int().min(1).max(3),
+  description: text,
+  ratings: z.array(text).length(4),
+  firstFix: text,
+});
+
+export const domainSchema = z.strictObject({
+  id,
+  name: text,
+  questions: z.array(z.strictObject({ id, text, answers: z.array(text).length(5) })).min(4),
+});
+
+export const controlSchema = z.strictObject({
+  id,
+  group: z.enum(CONTROL_GROUPS),
+  name: text,
+  weight: z.int().min(1).max(5),
+  check: text,
+});
+
+export const severityFactorSchema = z.strictObject({
+  id,
+  name: text,
+  question: text,
+  options: z.array(z.strictObject({ label: text, value: z.number().min(0).max(1) })).min(2),
+});
+
+export const payloadSchema = z.strictObject({
+  id,
+  categoryId: id,
+  title: text,
+  text,
+  tests: text,
+  vulnerableReply: text,
+  mitigation: text,
+  severity: z.enum(SEVERITIES),
+});
+
+export const runbookSchema = z.strictObject({
+  id,
+  title: text,
+  whenToUse: text,
+  owaspIds: z.array(text).min(1),
+  atlasIds: z.array(text).min(1),
+  steps: z
+    .array(
+      z.strictObject({
+        id,
+        phase: z.enum(PHASES),
+        text,
+        how: text,
+        doneWhen: text,
+        first: z.boolean(),
+      }),
+    )
+    .min(20)
+    .max(28),
+});
+
+export const checklistItemSchema = z.strictObject({
+  id,
+  phase: z.int().min(1).max(4),
+  categoryId: id,
+  text,
+});
+
+export const chapterSchema = z.strictObject({
+  id,
+  order: z.int().min(1),
+  title: text,
+  body: text,
+  diagramIds: z.array(id).min(1),
+});
+
+export const quizQuestionSchema = z.strictObject({
+  id,
+  chapterId: id,
+  prompt: text,
+  options: z.array(text).length(4),
+  correctIndex: z.int().min(0).max(3),
+  explanation: text,
+});
+
+export const flashcardSchema = z.strictObject({ id, front: text, back: text });
+export const glossaryTermSchema = z.strictObject({ id, term: text, definition: text });
+export const diagramSchema = z.strictObject({ id, title: text, asset: text, alt: text });
+export const tipSchema = z.strictObject({ id, text });
+export const achievementDefSchema = z.strictObject({ id, title: text, rule: text });
+
+export type Category = z.infer<typeof categorySchema>;
+export type Domain = z.infer<typeof domainSchema>;
+export type Control = z.infer<typeof controlSchema>;
+export type SeverityFactor = z.infer<typeof severityFactorSchema>;
+export type Payload = z.infer<typeof payloadSchema>;
+export type Runbook = z.infer<typeof runbookSchema>;
+export type ChecklistItem = z.infer<typeof checklistItemSchema>;
+export type Chapter = z.infer<typeof chapterSchema>;
+export type QuizQuestion = z.infer<typeof quizQuestionSchema>;
+export type Flashcard = z.infer<typeof flashcardSchema>;
+export type Diagram = z.infer<typeof diagramSchema>;
