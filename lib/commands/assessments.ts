@@ -1,0 +1,56 @@
+import { TOOLS, type Tool } from '@/constants/vocabulary';
+import { questionnaires } from '@/lib/content/questionnaires';
+import type { Reader } from '@/lib/db/session';
+import { toIso } from '@/lib/rules/arithmetic';
+import { formulas, gapsIn } from '@/lib/rules/scoring';
+import type { Answers, Assessment } from '@/lib/schemas/assessment';
+import { newId } from '@/lib/services/clock';
+import type { Command } from './command';
+
+/** An edit has a draft of its own, so opening one never displaces another draft. */
+export const assessmentDraftId = (tool: Tool, editOf: string | null) =>
+  editOf ? `edit/${editOf}` : tool;
+
+export async function latestResults(db: Reader) {
+  const results: Assessment[] = [];
+  for (const tool of TOOLS)
+    results.push(...(await db.list('assessments', { scope: tool, limit: 1 })));
+  return results;
+}
+
+type NewAssessment = { tool: Tool; label: string; answers: Answers; editedFrom: string | null };
+
+export const saveAssessment: Command<NewAssessment, Assessment> = async (db, input, now) => {
+  const { tool, label, editedFrom } = input;
+  const prompts = questionnaires[tool];
+  if (gapsIn(tool, prompts, input.answers).length) throw new Error('Some answers are missing.');
+
+  const answerTo = (id: string) => input.answers[id] ?? 0;
+  const answers = Object.fromEntries(prompts.map(({ id }) => [id, answerTo(id)]));
+  const items = prompts.map(({ options, advise, ...item }) => ({
+    ...item,
+    finding: options[answerTo(item.id)] ?? '',
+    advice: advise(answerTo(item.id)),
+  }));
+  const assessment = {
+    id: newId(),
+    tool,
+    label: label || null,
+    answers,
+    items,
+    ...formulas[tool](items, answers),
+    editedFrom,
+    createdAt: toIso(now.wall),
+  };
+  await db.save('assessments', assessment);
+  await db.delete('drafts', assessmentDraftId(tool, editedFrom));
+  return assessment;
+};
+
+export const deleteAssessment: Command<Pick<Assessment, 'id' | 'tool'>> = async (
+  db,
+  { id, tool },
+) => {
+  await db.delete('assessments', id);
+  await db.delete('drafts', assessmentDraftId(tool, id));
+};
