@@ -1,0 +1,106 @@
+import { palettes } from '@/constants/tokens';
+import { hasToolChange, TOOL_CHANGE_NOTE } from '@/lib/rules/trend';
+import { PAGE, type Block, type Cell, type Doc } from './model';
+import { trendSvg } from './trendSvg';
+
+const { light } = palettes;
+const FONT = 'Helvetica, Roboto, Arial, sans-serif';
+
+const STYLE = `
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { font: 12.5px/1.4 ${FONT}; color: ${light.ink}; overflow-wrap: anywhere; }
+h1 { font-size: 25px; line-height: 1.2; }
+h2 { font-size: 15px; margin: 18px 0 6px; break-after: avoid; }
+h2.new-page { break-before: page; margin-top: 0; }
+h3 { font-size: 12.5px; margin: 12px 0 0; break-after: avoid; }
+p { margin: 5px 0; break-inside: avoid; }
+p, td, dd { white-space: pre-wrap; }
+.quiet, small, dt { color: ${light.muted}; }
+small { display: block; font-size: 11px; }
+.headline { display: flex; align-items: center; gap: 26px; margin: 14px 0; padding: 16px 22px;
+  border: 2px solid ${light.solid}; border-left-width: 10px; border-radius: 10px; }
+.headline .figure { flex: none; }
+.headline b { display: block; font-size: 40px; line-height: 1.1; }
+th, .figure span { font-size: 10px; font-weight: bold; letter-spacing: .06em;
+  text-transform: uppercase; color: ${light.muted}; }
+dl { display: flex; flex-wrap: wrap; }
+dl div { width: 33.3%; padding: 5px 10px 5px 0; break-inside: avoid; }
+dt { font-size: 11px; }
+dd { font-weight: bold; }
+table { width: 100%; border-collapse: collapse; table-layout: fixed; margin: 4px 0; }
+th { text-align: left; border-bottom: 1.5px solid ${light.solid}; }
+th, td { padding: 5px 10px 5px 0; vertical-align: top; }
+td { border-bottom: 1px solid ${light.hairline}; }
+tr, svg { break-inside: avoid; }
+.bar { display: inline-block; width: 70%; height: 8px; margin-left: 10px; background: ${light.hairline}; }
+.bar i { display: block; height: 8px; background: ${light.solid}; }
+svg { display: block; width: 100%; height: auto; }`;
+
+const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
+
+const tag = (name: string, inner: string, attributes = '') =>
+  `<${name}${attributes && ` ${attributes}`}>${inner}</${name}>`;
+
+const each = <Item>(items: readonly Item[], render: (item: Item) => string) =>
+  items.map(render).join('');
+
+function cellHtml(cell: Cell) {
+  const { text, detail, bar } = typeof cell === 'string' ? { text: cell } : cell;
+  const fill = tag('i', '', `style="width:${Math.round(100 * (bar ?? 0))}%"`);
+  return tag(
+    'td',
+    escape(text) +
+      (bar === undefined ? '' : tag('span', fill, 'class="bar"')) +
+      (detail ? tag('small', escape(detail)) : ''),
+  );
+}
+
+function blockHtml(block: Block): string {
+  switch (block.kind) {
+    case 'heading':
+      return tag('h2', escape(block.text), block.newPage ? 'class="new-page"' : '');
+    case 'subheading':
+      return tag('h3', escape(block.text));
+    case 'paragraph':
+      return tag('p', escape(block.text), block.quiet ? 'class="quiet"' : '');
+    case 'headline': {
+      const figure = tag('span', escape(block.label)) + tag('b', escape(block.value));
+      const lines = each(block.lines, (line) => tag('p', escape(line)));
+      return tag(
+        'div',
+        tag('div', figure, 'class="figure"') + tag('div', lines),
+        'class="headline"',
+      );
+    }
+    case 'facts':
+      return tag(
+        'dl',
+        each(block.rows, ([label, value]) =>
+          tag('div', tag('dt', escape(label)) + tag('dd', escape(value))),
+        ),
+      );
+    case 'table': {
+      const head = each(block.columns, ([title, width]) =>
+        tag('th', escape(title), `style="width:${width}%"`),
+      );
+      const body = each(block.rows, (row) => tag('tr', each(row, cellHtml)));
+      return tag('table', tag('thead', tag('tr', head)) + tag('tbody', body));
+    }
+    case 'trend':
+      return (
+        trendSvg(block.points, { width: 680, height: 130, palette: light, font: FONT }) +
+        (hasToolChange(block.points) ? tag('small', TOOL_CHANGE_NOTE) : '')
+      );
+  }
+}
+
+/** One self-contained page. Its policy forbids scripts and every kind of load. */
+export function renderHtml(doc: Doc, { cssMargins }: { cssMargins: boolean }) {
+  const page = `@page { size: A4; margin: ${cssMargins ? PAGE.margin : 0}pt; }`;
+  return `<!DOCTYPE html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${escape(doc.fileName)}</title><style>${page}${STYLE}</style></head>
+<body><h1>${escape(doc.title)}</h1><p class="quiet">${escape(doc.subtitle)}</p>
+${each(doc.blocks, blockHtml)}</body></html>`;
+}
