@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { Stack } from './layout';
+import { bodyStyle } from './ScrollBody';
+
+type Props<Item> = {
+  items: readonly Item[] | undefined;
+  render: (item: Item, index: number) => ReactElement;
+  header?: ReactNode;
+  empty?: ReactElement;
+  onEnd?: () => void;
+  /** How many rows are drawn before the first paint. */
+  firstRows?: number;
+};
+
+/** A page that is one long list. Only rows near the screen are drawn. */
+export function ListBody<Item extends { id: string }>(props: Props<Item>) {
+  const { items, render, header, empty, onEnd, firstRows = 10 } = props;
+  return (
+    <FlatList
+      tabIndex={0}
+      data={items}
+      renderItem={({ item, index }) => render(item, index)}
+      ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
+      ListEmptyComponent={empty}
+      onEndReached={onEnd}
+      onEndReachedThreshold={0.3}
+      initialNumToRender={firstRows}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={bodyStyle}
+    />
+  );
+}

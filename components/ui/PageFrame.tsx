@@ -1,0 +1,146 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/tokens';
+import type { Stored } from '@/lib/hooks/useStored';
+import { counted } from '@/lib/rules/format';
+import { themed, usePalette } from './appearance';
+import { ActionButton, GlyphButton } from './buttons';
+import { layout, Row, Stack } from './layout';
+import { Callout, EmptyState } from './messages';
+import { Txt, type Tone } from './Txt';
+
+type Props = {
+  title: string;
+  /** A tab's first screen has no way back. A standalone one also has no tab bar under it. */
+  level?: 'inner' | 'tab' | 'standalone';
+  /** White on black, for a run. */
+  slab?: boolean;
+  actions?: ReactNode;
+  /** Stays in view under the title. */
+  pinned?: ReactNode;
+  footer?: ReactNode;
+  /** Hides the footer but keeps its state. */
+  footerHidden?: boolean;
+  /** The read behind the page. Its loading, failed, missing and damaged states are shown here. */
+  source?: Stored<unknown>;
+  children?: ReactNode;
+};
+
+function BackButton({ tone }: { tone: Tone }) {
+  const navigation = useNavigation();
+  return <GlyphButton icon="arrow-back" label="Back" tone={tone} onPress={navigation.goBack} />;
+}
+
+function NotFound() {
+  return (
+    <EmptyState
+      icon="search-off"
+      title="Not found"
+      hint="It may have been deleted. Go back to the list."
+    />
+  );
+}
+
+function Absent({ source }: { source: Stored<unknown> }) {
+  const { muted } = usePalette();
+  if (source.error) {
+    return (
+      <EmptyState icon="error-outline" title="Could not read your data" hint={source.error.message}>
+        <ActionButton small look="outline" label="Try again" onPress={source.retry} />
+      </EmptyState>
+    );
+  }
+  return source.data === null ? (
+    <NotFound />
+  ) : (
+    <ActivityIndicator aria-label="Loading" color={muted} style={layout.grow} />
+  );
+}
+
+export function PageFrame(props: Props) {
+  const {
+    title,
+    level = 'inner',
+    slab,
+    actions,
+    pinned,
+    footer,
+    footerHidden,
+    source,
+    children,
+  } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const tone = slab ? 'onSlab' : 'ink';
+  const absent = source && (source.data === undefined || source.data === null);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[slab ? styles.slab : styles.header, sides, { paddingTop: insets.top }]}>
+        <Row gap="none" style={[layout.column, styles.bar, level !== 'inner' && styles.indented]}>
+          {level === 'inner' && <BackButton tone={tone} />}
+          <Txt
+            kind={title.length > 16 ? 'button' : 'title'}
+            role="heading"
+            aria-level={1}
+            tone={tone}
+            numberOfLines={2}
+            style={layout.grow}
+          >
+            {title}
+          </Txt>
+          {actions}
+        </Row>
+        {pinned ? <Stack style={[layout.column, styles.pinned]}>{pinned}</Stack> : null}
+      </View>
+
+      {source?.unreadable ? (
+        <View style={[layout.column, styles.damage]}>
+          <Callout problem>
+            {`${counted(source.unreadable, 'saved item')} could not be read. The rest are shown, and nothing was deleted.`}
+          </Callout>
+        </View>
+      ) : null}
+      <View role="main" style={[layout.grow, sides]}>
+        {absent ? <Absent source={source} /> : children}
+      </View>
+
+      {footer && !absent ? (
+        <View
+          style={[
+            styles.footer,
+            sides,
+            footerHidden && styles.hidden,
+            level === 'standalone' && { paddingBottom: insets.bottom },
+          ]}
+        >
+          <Row style={[layout.column, styles.actions]}>{footer}</Row>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+export function NotFoundPage({ title }: { title: string }) {
+  return (
+    <PageFrame title={title}>
+      <NotFound />
+    </PageFrame>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  header: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.hairline },
+  slab: { backgroundColor: palette.slab },
+  bar: { minHeight: 52, paddingHorizontal: space.xs },
+  indented: { paddingLeft: space.page },
+  pinned: { paddingHorizontal: space.page, paddingBottom: space.sm },
+  damage: { paddingHorizontal: space.page, paddingTop: space.sm },
+  footer: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.hairline },
+  hidden: { display: 'none' },
+  actions: { paddingHorizontal: space.page, paddingVertical: space.sm },
+}));

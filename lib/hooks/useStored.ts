@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useState } from 'react';
+import { getRepository } from '@/lib/db/connection';
+import type { Reader } from '@/lib/db/session';
+import type { TableName } from '@/lib/db/tables';
+
+/** What the cache holds. `tables` tells a write which reads it has outdated. */
+export type Reading<Value> = { value: Value; tables: TableName[]; unreadable: number };
+
+export type Stored<Value> = {
+  /** Undefined until the first read arrives. */
+  data: Value | undefined;
+  error: Error | null;
+  /** How many damaged rows the read passed over. */
+  unreadable: number;
+  retry: () => void;
+};
+
+export async function readStored<Value>(read: (db: Reader) => Promise<Value>) {
+  const repository = await getRepository();
+  return repository.read(async ({ reader, readFrom, unreadable }): Promise<Reading<Value>> => {
+    const value = await read(reader);
+    return { value, tables: [...readFrom], unreadable: unreadable.size };
+  });
+}
+
+/** A read that stays current. A screen behind another catches up when it returns to the front. */
+export function useStored<Value>(
+  key: QueryKey,
+  read: (db: Reader) => Promise<Value>,
+  keepPrevious = false,
+): Stored<Value> {
+  const { data, error, refetch } = useQuery({
+    queryKey: key,
+    queryFn: () => readStored(read),
+    enabled: useIsFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+  return { data: data?.value, error, unreadable: data?.unreadable ?? 0, retry: refetch };
+}
+
+/** A read whose `rows` grow as the user scrolls, so that a long history opens like a short one. */
+export function usePaged<Value extends { rows: unknown[] }>(
+  key: QueryKey,
+  read: (db: Reader, limit: number) => Promise<Value>,
+  firstPage = 10,
+) {
+  const [limit, setLimit] = useState(firstPage);
+  const stored = useStored([...key, limit], (db) => read(db, limit), true);
+  const mayHaveMore = stored.data?.rows.length === limit;
+  return { ...stored, loadMore: mayHaveMore ? () => setLimit(limit * 2) : undefined };
+}

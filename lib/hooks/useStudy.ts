@@ -1,0 +1,22 @@
+import { answerExam, gradeFlashcard, saveQuiz, startExam, submitExam } from '@/lib/commands/study';
+import { useStored } from './useStored';
+import { useWrite } from './useWrite';
+
+export const useQuizAttempts = () =>
+  useStored(['quiz-attempts'], (db) => db.list('attempts', { scope: 'quiz' }));
+
+export const useExamState = () =>
+  useStored(['exam'], async (db) => ({
+    exam: await db.latest('exams'),
+    lastResult: await db.latest('attempts', 'exam'),
+  }));
+
+export const useFlashcardStates = () => useStored(['flashcards'], (db) => db.list('flashcards'));
+
+export const useUnlocked = () => useStored(['achievements'], (db) => db.list('achievements'));
+
+export const useSaveQuiz = () => useWrite(saveQuiz);
+export const useStartExam = () => useWrite(startExam);
+export const useAnswerExam = () => useWrite(answerExam);
+export const useSubmitExam = () => useWrite(submitExam);
+export const useGradeFlashcard = () => useWrite(gradeFlashcard);
