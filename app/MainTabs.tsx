@@ -1,0 +1,61 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { usePalette } from '@/components/ui/appearance';
+import { PRODUCT_NAME } from '@/constants/vocabulary';
+import { recordVisit } from '@/lib/hooks/lifecycle';
+import { queryClient } from '@/lib/hooks/queryClient';
+import { DashboardScreen } from './dashboard/DashboardScreen';
+import { GuideStack } from './guide/GuideStack';
+import { LearnStack } from './learn/LearnStack';
+import { MainTabBar } from './MainTabBar';
+import { linking, type TabRoutes } from './routes';
+import { SettingsStack } from './settings/SettingsStack';
+import { ToolsStack } from './tools/ToolsStack';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+const ON_DASHBOARD = { routes: [{ name: 'Dashboard' }] };
+const DOCUMENT_TITLE = { formatter: () => PRODUCT_NAME };
+
+export function MainTabs({ fromNotice }: { fromNotice: boolean }) {
+  const { page } = usePalette();
+  const look = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+
+  useEffect(() => {
+    recordVisit();
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') recordVisit();
+    });
+    return () => {
+      appState.remove();
+      // Erase leaves the tabs, and nothing that they read may outlive it.
+      queryClient.clear();
+    };
+  }, []);
+
+  // With inline requires, `getComponent` loads a screen's code when it is first opened.
+  return (
+    <NavigationContainer
+      theme={look}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      initialState={fromNotice ? ON_DASHBOARD : undefined}
+    >
+      <Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <MainTabBar {...props} />}
+      >
+        <Screen name="Dashboard" getComponent={() => DashboardScreen} />
+        <Screen name="Tools" getComponent={() => ToolsStack} />
+        <Screen name="Learn" getComponent={() => LearnStack} />
+        <Screen name="Guide" getComponent={() => GuideStack} />
+        <Screen name="Settings" getComponent={() => SettingsStack} />
+      </Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { DamagedSettings } from '@/components/dashboard/DamagedSettings';
+import { ActionButton } from '@/components/ui/buttons';
+import { PageFrame } from '@/components/ui/PageFrame';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { Txt } from '@/components/ui/Txt';
+import { PRODUCT_NAME } from '@/constants/vocabulary';
+import { acceptNotice } from '@/lib/hooks/lifecycle';
+import { toast } from '@/lib/services/toast';
+import { UseTerms } from './settings/UseTerms';
+
+export function NoticeScreen() {
+  return (
+    <PageFrame
+      title="Before you start"
+      level="standalone"
+      footer={
+        <ActionButton
+          grow
+          testID="accept-notice"
+          label="I understand"
+          onPress={() => acceptNotice().catch(toast.failedWrite)}
+        />
+      }
+    >
+      <ScrollBody>
+        <DamagedSettings />
+        <Txt kind="number">{PRODUCT_NAME}</Txt>
+        <Txt tone="muted">Assess, harden and study LLM applications.</Txt>
+        <UseTerms />
+      </ScrollBody>
+    </PageFrame>
+  );
+}

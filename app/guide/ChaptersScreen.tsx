@@ -1,0 +1,65 @@
+import { GlyphButton, TextButton } from '@/components/ui/buttons';
+import { layout, Row } from '@/components/ui/layout';
+import { PageFrame } from '@/components/ui/PageFrame';
+import { LinkPanel } from '@/components/ui/panels';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import chapters from '@/content/chapters.json';
+import { useMarkChapter, useReadingStates } from '@/lib/hooks/useGuide';
+import type { GuideProps } from '../routes';
+
+export function ChaptersScreen({ navigation }: GuideProps<'Chapters'>) {
+  const source = useReadingStates();
+  const mark = useMarkChapter();
+  const states = source.data ?? [];
+  const lastOpened = states.find(({ opened }) => opened)?.chapterId;
+  const resume = chapters.find(({ id }) => id === lastOpened);
+  const open = (chapterId: string) => () => navigation.navigate('Reader', { chapterId });
+
+  return (
+    <PageFrame
+      title="Guide"
+      level="tab"
+      source={source}
+      actions={
+        <TextButton
+          icon="bookmark-border"
+          label="Bookmarks"
+          onPress={() => navigation.navigate('Bookmarks')}
+        />
+      }
+    >
+      <ScrollBody>
+        {resume && (
+          <LinkPanel
+            ruled
+            icon="play-arrow"
+            title="Resume"
+            caption={`Chapter ${resume.order}: ${resume.title}`}
+            onPress={open(resume.id)}
+          />
+        )}
+        {chapters.map(({ id, order, title }) => {
+          const read = states.some((state) => state.chapterId === id && state.read);
+          return (
+            <Row key={id} gap="xs">
+              <GlyphButton
+                role="checkbox"
+                aria-checked={read}
+                icon={read ? 'check-circle' : 'radio-button-unchecked'}
+                tone={read ? 'ink' : 'muted'}
+                label={`Chapter ${order} read`}
+                onPress={() => mark({ chapterId: id, read: !read })}
+              />
+              <LinkPanel
+                title={title}
+                caption={`Chapter ${order}`}
+                style={layout.grow}
+                onPress={open(id)}
+              />
+            </Row>
+          );
+        })}
+      </ScrollBody>
+    </PageFrame>
+  );
+}

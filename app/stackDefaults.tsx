@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+import { RenderGuard } from '@/components/ui/TroublePage';
+
+/** Screens draw their own header, and a rendering error stays inside its screen. */
+export const stackDefaults = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }: { children: ReactElement }) => (
+    <RenderGuard level="inner">{children}</RenderGuard>
+  ),
+};

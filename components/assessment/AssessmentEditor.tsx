@@ -1,0 +1,122 @@
+import { useRef, useState } from 'react';
+import { FormDialog } from '@/components/forms/FormDialog';
+import { ActionButton, TextButton } from '@/components/ui/buttons';
+import { Callout, RetrySave } from '@/components/ui/messages';
+import { PageFrame } from '@/components/ui/PageFrame';
+import { ScrollBody, type Scroller } from '@/components/ui/ScrollBody';
+import { Txt } from '@/components/ui/Txt';
+import { LIMITS } from '@/constants/limits';
+import { TOOL_NAMES, type Tool } from '@/constants/vocabulary';
+import { questionnaires } from '@/lib/content/questionnaires';
+import { useSaveAssessment } from '@/lib/hooks/useAssessments';
+import { useDraft } from '@/lib/hooks/useDraft';
+import type { Stored } from '@/lib/hooks/useStored';
+import { describeHighs } from '@/lib/rules/resultWording';
+import { gapsIn, missingControls, resultSoFar } from '@/lib/rules/scoring';
+import type { Draft } from '@/lib/schemas/assessment';
+import { labelForm } from '@/lib/schemas/forms';
+import { CoverageQuestions } from './CoverageQuestions';
+import { MaturityQuestions } from './MaturityQuestions';
+import type { QuestionsProps } from './QuestionCard';
+import { ResultHeader } from './ResultHeader';
+import { ScorecardQuestions } from './ScorecardQuestions';
+
+type Props = {
+  tool: Tool;
+  editOf: string | null;
+  source: Stored<Draft>;
+  initial: Draft;
+  onHistory: () => void;
+  onSaved: () => void;
+};
+
+/** The frame, live result and save flow that the three assessments share. */
+export function AssessmentEditor({ tool, editOf, source, initial, onHistory, onSaved }: Props) {
+  const { draft, answer, type, retry } = useDraft(initial);
+  const [gap, setGap] = useState<QuestionsProps['gap']>(null);
+  const [naming, setNaming] = useState(false);
+  const scroller = useRef<Scroller>(null);
+  const save = useSaveAssessment();
+
+  const { answers } = draft;
+  const items = questionnaires[tool];
+  const gaps = gapsIn(tool, items, answers);
+  const nextControl = tool === 'coverage' && missingControls(items, answers)[0];
+  const warning = nextControl
+    ? `Heaviest missing: ${nextControl.name}`
+    : describeHighs({ tool, items, answers });
+  const questions = { answers, gap, onAnswer: answer };
+
+  function onSave() {
+    if (!gaps[0]) return setNaming(true);
+    setGap({
+      id: gaps[0].id,
+      onShow: (card) => {
+        // A frame later, when an accordion that opens for it has been laid out.
+        if (card) requestAnimationFrame(() => scroller.current?.scrollToView(card));
+      },
+    });
+  }
+
+  return (
+    <PageFrame
+      title={TOOL_NAMES[tool]}
+      source={source}
+      actions={<TextButton icon="history" label="History" onPress={onHistory} />}
+      pinned={
+        <>
+          <ResultHeader
+            testID="live-score"
+            tool={tool}
+            result={resultSoFar(tool, items, answers)}
+            status={
+              gaps.length
+                ? `Provisional: ${items.length - gaps.length} of ${items.length} answered`
+                : undefined
+            }
+          />
+          {warning && (
+            <Txt kind="small" tone="ink" numberOfLines={nextControl ? 1 : 3}>
+              {warning}
+            </Txt>
+          )}
+          <RetrySave retry={retry} />
+        </>
+      }
+      footer={
+        <ActionButton grow testID="save" label="Save" blocked={gaps.length > 0} onPress={onSave} />
+      }
+    >
+      <ScrollBody ref={scroller}>
+        {editOf && (
+          <Callout>
+            Saving adds a new version, which becomes the latest result. The original stays in
+            history.
+          </Callout>
+        )}
+        {tool === 'scorecard' && <ScorecardQuestions {...questions} />}
+        {tool === 'maturity' && <MaturityQuestions {...questions} />}
+        {tool === 'coverage' && <CoverageQuestions {...questions} />}
+      </ScrollBody>
+      {naming && (
+        <FormDialog
+          title="Save this result"
+          schema={labelForm}
+          fields={{
+            label: {
+              label: 'Label (optional)',
+              placeholder: 'Support bot, January',
+              limit: LIMITS.label,
+              testID: 'label-input',
+            },
+          }}
+          initial={draft.text}
+          onType={type}
+          confirmLabel="Save"
+          onSubmit={({ label }) => save({ tool, label, answers, editedFrom: editOf }, onSaved)}
+          onClose={() => setNaming(false)}
+        />
+      )}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { usePalette } from '@/components/ui/appearance';
+import { palettes } from '@/constants/tokens';
+import art from '@/content/diagram-art.json';
+import type { Diagram } from '@/lib/schemas/content';
+
+export const DIAGRAM_SHAPE = 320 / 400;
+
+const drawings: Record<string, string> = art;
+
+/** The files are drawn in these colors of the light palette. */
+const TONES = ['ink', 'muted', 'border', 'page', 'card'] as const;
+
+export const DiagramArt = memo(function DiagramArt({
+  diagram,
+  width,
+}: {
+  diagram: Diagram;
+  width: number;
+}) {
+  const palette = usePalette();
+  const xml = (drawings[diagram.id] ?? '').replace(/#[0-9A-F]{6}/g, (color) => {
+    const tone = TONES.find((name) => palettes.light[name] === color);
+    return tone ? palette[tone] : color;
+  });
+  const box = { width: Math.round(width), height: Math.round(width / DIAGRAM_SHAPE) };
+  return (
+    <View accessible role="img" aria-label={diagram.alt} style={box}>
+      <SvgXml xml={xml} {...box} />
+    </View>
+  );
+});

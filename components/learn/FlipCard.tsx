@@ -1,0 +1,44 @@
+import { useLayoutEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Panel } from '@/components/ui/panels';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { space } from '@/constants/tokens';
+import type { Flashcard } from '@/lib/schemas/content';
+
+type Props = { card: Flashcard; flipped: boolean; onFlip: () => void };
+
+export function FlipCard({ card, flipped, onFlip }: Props) {
+  const angle = useSharedValue(0);
+  useLayoutEffect(() => {
+    angle.set(flipped ? 80 : -80);
+    angle.set(withTiming(0, { duration: 200 }));
+  }, [angle, flipped]);
+  const turned = useAnimatedStyle(() => ({
+    transform: [{ perspective: 900 }, { rotateY: `${angle.get()}deg` }],
+  }));
+
+  return (
+    <Tap testID="flashcard" onPress={onFlip}>
+      <Animated.View style={turned}>
+        <Panel ruled={flipped} gap="md" aria-live="polite" style={styles.card}>
+          <Txt kind="overline">{flipped ? 'Answer' : 'Question'}</Txt>
+          <Txt kind={flipped ? 'prose' : 'heading'} centered>
+            {flipped ? card.back : card.front}
+          </Txt>
+          <Txt kind="caption">Tap to flip</Txt>
+        </Panel>
+      </Animated.View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 260,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: space.xl,
+  },
+});

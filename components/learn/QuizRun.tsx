@@ -1,0 +1,91 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
+import { RetrySave } from '@/components/ui/messages';
+import { NotFoundPage, PageFrame } from '@/components/ui/PageFrame';
+import { Panel } from '@/components/ui/panels';
+import { ScrollBody, type Scroller } from '@/components/ui/ScrollBody';
+import { Txt } from '@/components/ui/Txt';
+import { questionsOf } from '@/lib/commands/study';
+import { useDraft } from '@/lib/hooks/useDraft';
+import type { Stored } from '@/lib/hooks/useStored';
+import { useSaveQuiz } from '@/lib/hooks/useStudy';
+import { toIso } from '@/lib/rules/arithmetic';
+import type { Draft } from '@/lib/schemas/assessment';
+import type { QuizAttempt } from '@/lib/schemas/study';
+import { wallTime } from '@/lib/services/clock';
+import { buzz } from '@/lib/services/haptics';
+import { QuestionView } from './QuestionView';
+
+type Props = {
+  chapterId: string;
+  source: Stored<Draft>;
+  initial: Draft;
+  onSaved: (attempt: QuizAttempt) => void;
+};
+
+export function QuizRun({ chapterId, source, initial, onSaved }: Props) {
+  const questions = questionsOf(chapterId);
+  const { draft, answer, type, retry } = useDraft(initial);
+  const [index, setIndex] = useState(() => {
+    const firstOpen = questions.findIndex(({ id }) => initial.answers[id] === undefined);
+    return firstOpen < 0 ? questions.length - 1 : firstOpen;
+  });
+  const scroller = useRef<Scroller>(null);
+  const verdict = useRef<View>(null);
+  const save = useSaveQuiz();
+
+  const question = questions[index];
+  if (!question) return <NotFoundPage title="Quiz" />;
+  const chosen = draft.answers[question.id] ?? null;
+  const right = chosen === question.correctIndex;
+  const last = index === questions.length - 1;
+
+  return (
+    <PageFrame
+      title="Quiz"
+      source={source}
+      footer={
+        <ActionButton
+          grow
+          testID="next"
+          label={last ? 'Save and see result' : 'Next'}
+          disabled={chosen === null}
+          onPress={() => (last ? save({ chapterId, draft }, onSaved) : setIndex(index + 1))}
+        />
+      }
+    >
+      <ScrollBody key={index} ref={scroller}>
+        <QuestionView
+          question={{ ...question, chosen }}
+          index={index}
+          total={questions.length}
+          marked={chosen !== null}
+          onChoose={(option) => {
+            if (!draft.text.startedAt) type({ startedAt: toIso(wallTime()) });
+            answer(question.id, option);
+            buzz(option === question.correctIndex ? 'good' : 'bad');
+          }}
+        />
+        {chosen !== null && (
+          <View
+            ref={verdict}
+            role="alert"
+            onLayout={() => verdict.current && scroller.current?.scrollToView(verdict.current)}
+          >
+            <Panel ruled={right} flagged={!right}>
+              <Txt kind="heading" tone={right ? 'ink' : 'error'}>
+                {right ? 'Right' : 'Wrong'}
+              </Txt>
+              {!right && (
+                <Txt kind="strong">{`Answer: ${question.options[question.correctIndex]}`}</Txt>
+              )}
+              <Txt>{question.explanation}</Txt>
+            </Panel>
+          </View>
+        )}
+        <RetrySave retry={retry} />
+      </ScrollBody>
+    </PageFrame>
+  );
+}

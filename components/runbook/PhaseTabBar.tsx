@@ -1,0 +1,58 @@
+import type { MaterialTopTabBarProps } from '@react-navigation/material-top-tabs';
+import { View } from 'react-native';
+import { themed } from '@/components/ui/appearance';
+import { Glyph } from '@/components/ui/Glyph';
+import { layout, Row } from '@/components/ui/layout';
+import { Tap } from '@/components/ui/Tap';
+import { Txt } from '@/components/ui/Txt';
+import { PHASES } from '@/constants/vocabulary';
+import { stepsOf, tallySteps } from '@/lib/rules/runSteps';
+import type { Run } from '@/lib/schemas/run';
+
+/** Five tabs that share the width by the length of their words, so all fit at 320 points. */
+export function PhaseTabBar({ run, state, navigation }: MaterialTopTabBarProps & { run: Run }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Row role="tablist" gap="none" style={layout.column}>
+        {PHASES.map((phase, index) => {
+          const { open, total } = tallySteps(run, stepsOf(run, phase));
+          const current = phase === run.currentPhase && run.state !== 'finished';
+          const viewed = index === state.index;
+          const tone = viewed ? 'onSlab' : 'onSlabMuted';
+          return (
+            <Tap
+              key={phase}
+              testID={`phase-tab-${phase}`}
+              role="tab"
+              aria-selected={viewed}
+              aria-label={`${phase}, ${total - open} of ${total} steps closed${current ? ', current phase' : ''}`}
+              onPress={() => navigation.navigate(phase)}
+              style={[styles.tab, viewed && styles.viewed]}
+            >
+              <Txt kind="tab" tone={tone}>
+                {phase}
+              </Txt>
+              <Row gap="none">
+                {current && <Glyph name="timer" size={14} tone="onSlab" />}
+                <Txt kind="tab" tone={tone}>{`${total - open}/${total}`}</Txt>
+              </Row>
+            </Tap>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  bar: { backgroundColor: palette.slab },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minHeight: 48,
+    borderBottomWidth: 3,
+    borderColor: palette.slab,
+  },
+  viewed: { borderColor: palette.onSlab },
+}));

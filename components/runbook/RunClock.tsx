@@ -1,0 +1,37 @@
+import { TextButton } from '@/components/ui/buttons';
+import { layout, Row, Stack } from '@/components/ui/layout';
+import { LiveTime } from '@/components/ui/LiveTime';
+import { Txt } from '@/components/ui/Txt';
+import { describeState } from '@/lib/rules/runFacts';
+import { activeMs } from '@/lib/rules/runTime';
+import { describeSeverity } from '@/lib/rules/severity';
+import type { Incident } from '@/lib/schemas/assessment';
+import type { Run } from '@/lib/schemas/run';
+
+type Props = { run: Run; severity: Incident | null; onRate: () => void };
+
+export function RunClock({ run, severity, onRate }: Props) {
+  const rating = severity && describeSeverity(severity);
+  return (
+    <Stack gap="none">
+      <Row wrap gap="none" style={layout.between}>
+        <LiveTime
+          testID="run-timer"
+          kind="timer"
+          tone={run.state === 'paused' ? 'onSlabMuted' : 'onSlab'}
+          ms={(now) => activeMs(run, now)}
+        />
+        <TextButton
+          icon="speed"
+          tone="onSlab"
+          label={rating ?? 'Rate severity'}
+          aria-label={rating ? `${rating}. Rate severity again` : undefined}
+          onPress={onRate}
+        />
+      </Row>
+      <Txt kind="overline" tone="onSlab" testID="run-state" aria-live="polite">
+        {describeState(run)}
+      </Txt>
+    </Stack>
+  );
+}
