@@ -10,8 +10,8 @@ const DOWN = 'Imports only go down: app, components, lib, constants.';
 
 module.exports = defineConfig([
   expo,
-  { ignores: ['dist', 'dist-native', '.bench', '.expo', 'android', 'ios', 'test-results'] },
-  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { ignores: ['dist', 'dist-native', '**/.bench', '**/.expo', 'android', 'ios', 'test-results'] },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {

@@ -43,13 +43,7 @@ export function MainTabBar({ state, navigation, insets }: BottomTabBarProps) {
               if (!active) navigation.navigate(name);
             };
             return (
-              <Tap
-                key={key}
-                role="tab"
-                aria-selected={active}
-                onPress={press}
-                style={[styles.tab, active && styles.active]}
-              >
+              <Tap key={key} role="tab" aria-selected={active} onPress={press} style={styles.tab}>
                 <Glyph name={ICONS[name as keyof TabRoutes]} size={24} tone={tone} />
                 <Txt kind="tab" tone={tone}>
                   {name}
@@ -70,8 +64,5 @@ const useStyles = themed((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     minHeight: 56,
-    borderTopWidth: 2,
-    borderColor: palette.card,
   },
-  active: { borderColor: palette.solid },
 }));

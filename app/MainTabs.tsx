@@ -7,12 +7,9 @@ import { PRODUCT_NAME } from '@/constants/vocabulary';
 import { recordVisit } from '@/lib/hooks/lifecycle';
 import { queryClient } from '@/lib/hooks/queryClient';
 import { DashboardScreen } from './dashboard/DashboardScreen';
-import { GuideStack } from './guide/GuideStack';
-import { LearnStack } from './learn/LearnStack';
+import { LaterTab } from './LaterTab';
 import { MainTabBar } from './MainTabBar';
 import { linking, type TabRoutes } from './routes';
-import { SettingsStack } from './settings/SettingsStack';
-import { ToolsStack } from './tools/ToolsStack';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
@@ -38,7 +35,6 @@ export function MainTabs({ fromNotice }: { fromNotice: boolean }) {
     };
   }, []);
 
-  // With inline requires, `getComponent` loads a screen's code when it is first opened.
   return (
     <NavigationContainer
       theme={look}
@@ -50,11 +46,11 @@ export function MainTabs({ fromNotice }: { fromNotice: boolean }) {
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <MainTabBar {...props} />}
       >
-        <Screen name="Dashboard" getComponent={() => DashboardScreen} />
-        <Screen name="Tools" getComponent={() => ToolsStack} />
-        <Screen name="Learn" getComponent={() => LearnStack} />
-        <Screen name="Guide" getComponent={() => GuideStack} />
-        <Screen name="Settings" getComponent={() => SettingsStack} />
+        <Screen name="Dashboard" component={DashboardScreen} />
+        <Screen name="Tools" component={LaterTab} />
+        <Screen name="Learn" component={LaterTab} />
+        <Screen name="Guide" component={LaterTab} />
+        <Screen name="Settings" component={LaterTab} />
       </Navigator>
     </NavigationContainer>
   );

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { RenderGuard } from '@/components/ui/TroublePage';
 
-/** Screens draw their own header, and a rendering error stays inside its screen. */
+/**
+ * Screens draw their own header, and a rendering error stays inside its screen. Stacks name their
+ * screens with `getComponent`, so inline requires load each when it is first opened.
+ */
 export const stackDefaults = {
   screenOptions: { headerShown: false },
   screenLayout: ({ children }: { children: ReactElement }) => (

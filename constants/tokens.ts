@@ -48,6 +48,7 @@ export const faces = {
   regular: 'Poppins-Regular',
   semibold: 'Poppins-SemiBold',
   bold: 'Poppins-Bold',
+  icons: 'toolkit-icons',
 } as const;
 
 /** `most` caps the enlargement of type that is already large or has no room to grow. */

@@ -50,9 +50,12 @@ export function IncidentsScreen({ navigation }: ToolsProps<'Incidents'>) {
                   <Pill word={rating} />
                 </Stack>
               </Row>
-              <Txt kind="caption">
-                {factors.map(({ name, label }) => `${name}: ${label}`).join('\n')}
-              </Txt>
+              {factors.map(({ id, name, label }) => (
+                <Txt key={id} kind="caption">
+                  <Txt kind="label">{`${name}: `}</Txt>
+                  {label}
+                </Txt>
+              ))}
               <Row>
                 <Row grow>
                   {runId && (

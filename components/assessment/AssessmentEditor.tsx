@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { ActionButton, TextButton } from '@/components/ui/buttons';
 import { Callout, RetrySave } from '@/components/ui/messages';
@@ -76,9 +77,11 @@ export function AssessmentEditor({ tool, editOf, source, initial, onHistory, onS
             }
           />
           {warning && (
-            <Txt kind="small" tone="ink" numberOfLines={nextControl ? 1 : 3}>
-              {warning}
-            </Txt>
+            <ScrollView tabIndex={0} style={styles.warning}>
+              <Txt kind="small" tone="ink">
+                {warning}
+              </Txt>
+            </ScrollView>
           )}
           <RetrySave retry={retry} />
         </>
@@ -120,3 +123,6 @@ export function AssessmentEditor({ tool, editOf, source, initial, onHistory, onS
     </PageFrame>
   );
 }
+
+// A long list of High categories scrolls, and leaves the questions their room.
+const styles = StyleSheet.create({ warning: { maxHeight: 60 } });

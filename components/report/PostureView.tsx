@@ -27,16 +27,10 @@ function Part({ part, parts }: { part: PosturePart; parts: PosturePart[] }) {
       </Row>
       <Meter share={part.points / 100} />
       <Txt kind="caption" tone="ink">
-        {`${describePoints(part)} points · Weight ${describeWeight(part, parts)}`}
+        {`${resultWording[assessment.tool].direction}: ${describePoints(part)} points, weight ${describeWeight(part, parts)}`}
       </Txt>
       <Txt kind="caption">
-        {[
-          assessment.label,
-          formatInstant(assessment.createdAt),
-          resultWording[assessment.tool].direction,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        {[assessment.label, formatInstant(assessment.createdAt)].filter(Boolean).join(' · ')}
       </Txt>
       {highs && <Txt kind="label">{highs}</Txt>}
     </Stack>

@@ -3,10 +3,11 @@ import { StyleSheet } from 'react-native';
 import { CheckRow } from '@/components/forms/choices';
 import { NoteField } from '@/components/forms/NoteField';
 import { TextButton } from '@/components/ui/buttons';
-import { layout, Row } from '@/components/ui/layout';
+import { layout, Row, Stack } from '@/components/ui/layout';
 import { Panel } from '@/components/ui/panels';
 import { Txt } from '@/components/ui/Txt';
 import { LIMITS } from '@/constants/limits';
+import { space } from '@/constants/tokens';
 import { useAutosaveOnRun } from '@/lib/hooks/useRuns';
 import { formatInstant } from '@/lib/rules/format';
 import type { RunAction } from '@/lib/rules/runMachine';
@@ -33,6 +34,7 @@ export const StepCard = memo(function StepCard(props: Props) {
   const { save, retry } = useAutosaveOnRun();
   const stepId = step.id;
   const skipped = skipReason !== undefined;
+  const expanded = open || !!retry;
   const pending = !tickedAt && !skipped;
 
   return (
@@ -50,23 +52,7 @@ export const StepCard = memo(function StepCard(props: Props) {
         {skipped && <Txt kind="caption">{`Skipped: ${skipReason}`}</Txt>}
       </CheckRow>
 
-      {open || retry ? (
-        <>
-          <StepGuidance step={step} />
-          <NoteField
-            testID={`step-note-${stepId}`}
-            about={step.text}
-            value={note}
-            retry={retry}
-            onChangeText={(text) => {
-              setNote(text);
-              save({ runId, action: { type: 'note', stepId, text } });
-            }}
-          />
-        </>
-      ) : (
-        !!note && <Txt numberOfLines={3}>{note}</Txt>
-      )}
+      {!expanded && !!note && <Txt numberOfLines={3}>{note}</Txt>}
 
       <Row wrap gap="none" style={layout.between}>
         <TextButton
@@ -87,9 +73,28 @@ export const StepCard = memo(function StepCard(props: Props) {
           />
         )}
       </Row>
+      {expanded && (
+        <Stack gap="md" style={styles.details}>
+          <StepGuidance step={step} />
+          <NoteField
+            testID={`step-note-${stepId}`}
+            about={step.text}
+            value={note}
+            retry={retry}
+            onChangeText={(text) => {
+              setNote(text);
+              save({ runId, action: { type: 'note', stepId, text } });
+            }}
+          />
+        </Stack>
+      )}
+
       {skipping && <SkipDialog runId={runId} step={step} onClose={() => setSkipping(false)} />}
     </Panel>
   );
 });
 
-const styles = StyleSheet.create({ card: { paddingBottom: 2 } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: 2 },
+  details: { paddingBottom: space.sm },
+});

@@ -35,11 +35,11 @@ const CHECKS: Record<keyof Settings, (value: unknown) => boolean> = {
   bestStreak: isCount,
 };
 
-type SettingsState = { settings: Settings; loaded: boolean; damaged: boolean };
+type SettingsState = { settings: Settings; damaged: boolean };
 
 export const useSettingsStore = create<SettingsState>(() => ({
   settings: DEFAULTS,
-  loaded: false,
+
   damaged: false,
 }));
 
@@ -68,7 +68,7 @@ export async function loadSettings() {
   }
   unreadableText = damaged ? text : null;
   const settings = { ...DEFAULTS, ...Object.fromEntries(good) };
-  useSettingsStore.setState({ settings, loaded: true, damaged });
+  useSettingsStore.setState({ settings, damaged });
 }
 
 /** Stores a change, then shows it. After a failed write the old values stay, with a toast. */
