@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { toast } from '@/lib/services/toast';
 import { usePalette } from './appearance';
 import { ToastHost } from './ToastHost';
 
@@ -7,6 +8,8 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
 
 /** The layer under dialogs and sheets. It holds the focus and answers Android's Back. */
 export function Overlay({ title, onClose, children }: Props) {
+  // A toast shown in here would vanish with the modal.
+  useEffect(() => toast.showAgain, []);
   return (
     <Modal
       transparent

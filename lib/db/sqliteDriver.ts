@@ -16,6 +16,8 @@ export async function openSqliteDriver(): Promise<Driver> {
   const db = await openDatabaseAsync(DATABASE_FILE);
   // No WAL: with the default journal, this overwrites deleted text at once.
   await db.execAsync('PRAGMA secure_delete = ON');
+  // A damaged file fails here, by name. A prepared statement would hide the cause.
+  await db.execAsync('SELECT count(*) FROM sqlite_master');
   await migrate(db);
 
   async function tableNames() {

@@ -38,7 +38,7 @@ export const eraseForm = z.object({
   word: z
     .string()
     .trim()
-    .regex(/^erase$/i, 'Type ERASE to go on.'),
+    .regex(/^ERASE$/, 'Type ERASE, in capitals, to go on.'),
 });
 
 export const durationForm = z

@@ -24,7 +24,8 @@ export async function exportPdf(doc: Doc) {
   const frame = document.createElement('iframe');
   frame.id = FRAME_ID;
   frame.title = doc.title;
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
+  // With no width, each letter would be laid out on a line of its own, which takes seconds.
+  frame.style.cssText = 'position: fixed; top: 0; width: 210mm; height: 0; visibility: hidden';
   frame.srcdoc = renderHtml(doc, { cssMargins: true });
   await new Promise((resolve) => {
     frame.onload = resolve;

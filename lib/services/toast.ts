@@ -1,8 +1,17 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { clock } from './clock';
 
-function show(type: 'success' | 'error', message: string, visibilityTime: number) {
-  Toast.show({ type, text1: message, visibilityTime });
+let last: { type: string; text1: string; until: number } | undefined;
+
+function showAgain() {
+  const visibilityTime = (last?.until ?? 0) - clock.now().uptime;
+  if (visibilityTime > 0) Toast.show({ ...last, visibilityTime });
+}
+
+function show(type: 'success' | 'error', message: string, ms: number) {
+  last = { type, text1: message, until: clock.now().uptime + ms };
+  showAgain();
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -11,4 +20,6 @@ export const toast = {
   failed: (message: string) => show('error', message, 6000),
   failedWrite: () =>
     toast.failed('Could not save. Check that the device has free space, then try again.'),
+  /** Shows the last toast for the rest of its time, if any is left. */
+  showAgain,
 };
