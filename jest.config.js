@@ -1,0 +1,42 @@
+// The worked cases for time zones and daylight saving are set in New York.
+process.env.TZ = 'America/New_York';
+
+const shared = {
+  moduleNameMapper: {
+    '^expo-sqlite$': '<rootDir>/harness/standIns/expoSqlite.ts',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/bench/blank'],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/tests/logic/**/*.test.ts'],
+      transform: {
+        '\\.ts$': [
+          'babel-jest',
+          {
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
+        ],
+      },
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        '^expo-modules-core$': '<rootDir>/harness/standIns/expoModulesCore.ts',
+      },
+    },
+    {
+      ...shared,
+      displayName: 'phone',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['<rootDir>/tests/phone/setup.ts'],
+    },
+  ],
+};
