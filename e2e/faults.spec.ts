@@ -1,0 +1,302 @@
+import { readFileSync } from 'node:fs';
+import { storedFiles } from '@/harness/browser';
+import { seededRandom } from '@/harness/random';
+import { sampleDatabase } from '@/harness/sampleData';
+import { databaseFrom } from '@/harness/standIns/expoSqlite';
+import { runbooks } from '@/lib/content/runbooks';
+import { pickFactors, startRun } from './flows';
+import { expect, test } from './phone';
+
+const FIXTURE = readFileSync('tests/fixtures/format-1.db');
+const FEW = { assessments: 6, reports: 1, runs: 2, entries: 0 };
+
+async function altered(bytes, sql) {
+  const db = await databaseFrom(bytes);
+  db.exec(sql);
+  return db.export();
+}
+
+/** Each flow gives the write to fail, what must stay on screen, and what shows that a retry worked. */
+const FLOWS = {
+  async 'saving an assessment'(phone) {
+    await phone.open('/tools/scorecard');
+    await phone.tap('save');
+    await phone.id('label-input').fill('Kept');
+    return {
+      write: () => phone.tap('confirm'),
+      kept: phone.id('label-input'),
+      done: phone.button(/Kept.*Latest/),
+    };
+  },
+  async 'generating a report'(phone) {
+    await phone.open('/tools/report');
+    return { write: () => phone.tap('generate'), done: phone.text('Snapshot saved') };
+  },
+  async 'saving an incident'(phone) {
+    await phone.open('/tools/severity');
+    await pickFactors(phone, [1, 1, 1, 1, 1, 1]);
+    await phone.tap('save');
+    await phone.id('title-input').fill('Kept');
+    return {
+      write: () => phone.tap('confirm'),
+      kept: phone.id('title-input'),
+      done: phone.text('Incident saved'),
+    };
+  },
+  async 'starting a second run'(phone) {
+    await phone.open('/tools/runbooks');
+    await phone.tap('runbook-start-poisoning');
+    await phone.id('confirm').waitFor();
+    return { write: () => phone.tap('confirm'), done: phone.id('run-timer') };
+  },
+  async pausing(phone, run) {
+    await phone.open(run);
+    return { write: () => phone.tap('run-pause'), done: phone.id('run-resume') };
+  },
+  async 'ticking a step'(phone, run) {
+    await phone.open(`${run}/review`);
+    return {
+      write: () => phone.page.getByRole('checkbox').first().click(),
+      done: phone.text('Running · Review'),
+    };
+  },
+  async 'typing a note'(phone, run) {
+    await phone.open(`${run}/detect`);
+    await phone.tap(/^step-open-/);
+    const kept = phone.id(/^step-note-/);
+    const retry = () => phone.press('Not saved. Try again');
+    return { write: () => kept.fill('Kept'), kept, retry, done: phone.text('Saves as you type') };
+  },
+  async 'adding to the timeline'(phone, run) {
+    await phone.open(`${run}/timeline`);
+    await phone.press('Add an entry');
+    await phone.field('What happened').fill('Kept');
+    return {
+      write: () => phone.tap('confirm'),
+      kept: phone.field('What happened'),
+      done: phone.page.getByRole('main').getByText('Kept'),
+    };
+  },
+  async 'ticking the checklist'(phone) {
+    await phone.open('/tools/checklist');
+    return {
+      write: () => phone.page.getByRole('checkbox').first().click(),
+      done: phone.text('11 of 12'),
+    };
+  },
+  async 'answering in an exam'(phone) {
+    await phone.open('/learn/exam');
+    await phone.tap('exam-start');
+    await phone.id('option-2').waitFor();
+    return {
+      write: () => phone.tap('option-2'),
+      done: phone.page.getByRole('radio', { checked: true }),
+    };
+  },
+  async 'grading a flashcard'(phone) {
+    await phone.open('/learn/flashcards');
+    await phone.tap('flashcard');
+    return { write: () => phone.press('Known'), done: phone.text(/^Question$/) };
+  },
+  async bookmarking(phone) {
+    await phone.open('/guide/supply-chain');
+    return {
+      write: () => phone.page.getByRole('checkbox').click(),
+      done: phone.page.getByRole('checkbox', { checked: true }),
+    };
+  },
+};
+
+for (const [name, prepare] of Object.entries(FLOWS)) {
+  test(`a full disk while ${name} shows a toast, keeps the input, and can be retried`, async ({
+    phone,
+  }) => {
+    const { bytes, ids } = await sampleDatabase(FEW);
+    await phone.start({}, bytes);
+    const { write, kept, retry = write, done } = await prepare(phone, `/tools/runs/${ids.running}`);
+    await phone.fillDisk(true);
+    await write();
+    await expect(phone.text('Could not save').first()).toBeVisible();
+    await expect(done).toHaveCount(0);
+    if (kept) await expect(kept).toHaveValue('Kept');
+    await phone.fillDisk(false);
+    await retry();
+    await expect(done).toHaveCount(1);
+  });
+}
+
+test('a failed erase says so, and keeps everything', async ({ phone }) => {
+  await phone.start({}, FIXTURE);
+  await phone.open('/settings');
+  await phone.tap('erase');
+  await phone.id('erase-input').fill('ERASE');
+  await phone.fillDisk(true);
+  await phone.tap('confirm');
+  await expect(phone.text('Could not erase')).toBeVisible();
+  await phone.open('/');
+  await expect(phone.id('last-posture')).toBeVisible();
+});
+
+test('an interrupted erase is completed at the next launch', async ({ phone }) => {
+  await phone.start({}, await altered(FIXTURE, 'CREATE TABLE erase_mark (unused)'));
+  await phone.open('/');
+  await phone.tap('accept-notice');
+  await expect(phone.id('progress')).toHaveText('0%');
+});
+
+test('a corrupt row is reported, and the others are listed', async ({ phone }) => {
+  const { bytes } = await sampleDatabase(FEW);
+  await phone.start({}, await altered(bytes, `UPDATE assessments SET data = '{"id' WHERE seq = 4`));
+  await phone.open('/tools/scorecard/history');
+  await expect(phone.text('1 saved item could not be read')).toBeVisible();
+  await expect(phone.button(/Support bot/)).toHaveText([/release 1.*Latest/]);
+});
+
+test('corrupt settings are reported, and the work is still there', async ({ phone }) => {
+  await phone.start({}, FIXTURE);
+  await phone.page.evaluate(() => localStorage.setItem('settings', '{"text'));
+  await phone.open('/');
+  await expect(phone.text('Some settings could not be read')).toBeVisible();
+  await phone.tap('accept-notice');
+  await expect(phone.id('last-posture')).toBeVisible();
+});
+
+for (const [kind, make, message] of [
+  ['newer', () => altered(FIXTURE, 'PRAGMA user_version = 99'), 'newer version of this app'],
+  ['damaged', () => Buffer.alloc(8192, 'damaged'), 'not a database'],
+]) {
+  test(`a ${kind} database is refused with its cause, and left untouched`, async ({ phone }) => {
+    const bytes = await make();
+    await phone.start({}, bytes);
+    await phone.open('/');
+    await expect(phone.text(message)).toBeVisible();
+    const stored = (await storedFiles(phone.page, phone.origin)).find((file) => file.isDatabase);
+    expect(stored.bytes.equals(bytes)).toBe(true);
+  });
+}
+
+test('a first launch that was cut short while making its files recovers', async ({ phone }) => {
+  await phone.launch();
+  await phone.open('/metadata.json');
+  await phone.page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('only-one', { create: true });
+  });
+  await phone.open('/');
+  await phone.page.waitForEvent('load');
+  await phone.tap('accept-notice');
+  await expect(phone.id('progress')).toBeVisible();
+});
+
+test('a second tab says so, and works once the first is closed', async ({ phone }) => {
+  await phone.start();
+  const first = phone.page;
+  phone.page = await phone.context.newPage();
+  await phone.open('/');
+  await expect(phone.text('open in another tab')).toBeVisible();
+  await first.close();
+  await phone.press('Try again');
+  await expect(phone.id('progress')).toBeVisible();
+});
+
+/** Does `work` over and over, and kills the browser at a random moment of it. */
+async function killDuring(phone, random, longest, work) {
+  const working = work({ ...phone, page: phone.page }).catch(() => {});
+  await new Promise((resolve) => setTimeout(resolve, random() * longest));
+  await phone.crash('/metadata.json');
+  await working;
+}
+
+async function storedTexts(phone, sql) {
+  // The app opens first, so that SQLite rolls back what the kill cut short.
+  await phone.open('/');
+  await phone.id('progress').waitFor();
+  await phone.settle();
+  const db = await phone.database();
+  expect(db.exec('PRAGMA integrity_check')[0].values).toEqual([['ok']]);
+  return db.exec(sql)[0]?.values.flat() ?? [];
+}
+
+test.describe('54 kills at random moments', () => {
+  test.describe.configure({ timeout: 600_000 });
+  const KILLS = 18;
+  test.beforeEach(async ({ phone }) => {
+    await phone.start();
+    await phone.restart('/');
+  });
+
+  test('during saves, no acknowledged result is lost', async ({ phone }) => {
+    const random = seededRandom(1);
+    const acknowledged = [];
+    for (let kill = 0; kill < KILLS; kill += 1) {
+      await phone.open('/tools/coverage');
+      await phone.id('save').waitFor();
+      await killDuring(phone, random, 1500, async ({ page }) => {
+        for (let count = 0; ; count += 1) {
+          const label = `Result ${kill}.${count};`;
+          await page.getByTestId('save').click();
+          await page.getByTestId('label-input').fill(label);
+          await page.getByTestId('confirm').click();
+          await page.getByRole('button', { name: label }).waitFor();
+          acknowledged.push(label);
+          await page.getByRole('button', { name: 'Assess' }).click();
+        }
+      });
+      expect(await storedTexts(phone, `SELECT data ->> 'label' FROM assessments`)).toEqual(
+        expect.arrayContaining(acknowledged),
+      );
+    }
+    expect(acknowledged.length).toBeGreaterThan(0);
+  });
+
+  test('during run actions, each acknowledged one is stored with its entry', async ({ phone }) => {
+    const random = seededRandom(2);
+    const path = await startRun(phone, runbooks[0]);
+    let stored = 0;
+    for (let kill = 0; kill < KILLS; kill += 1) {
+      let acknowledged = stored;
+      await phone.open(path);
+      await phone.id('run-timer').waitFor();
+      await killDuring(phone, random, 800, async ({ page }) => {
+        for (const buttons = ['run-pause', 'run-resume']; ; acknowledged += 1) {
+          await page.getByTestId(buttons[acknowledged % 2]).click();
+          await page.getByTestId(buttons[1 - (acknowledged % 2)]).waitFor();
+        }
+      });
+      const [state, entries] = await storedTexts(
+        phone,
+        'SELECT scope, (SELECT count(*) FROM timeline) FROM runs',
+      );
+      stored = entries - 1;
+      expect([acknowledged, acknowledged + 1]).toContain(stored);
+      expect(state).toBe(stored % 2 ? 'paused' : 'running');
+    }
+    expect(stored).toBeGreaterThan(0);
+  });
+
+  test('during Erase, everything stays or everything goes', async ({ phone }) => {
+    const random = seededRandom(3);
+    const counts =
+      'SELECT count(*) FROM assessments UNION ALL SELECT count(*) FROM runs UNION ALL SELECT count(*) FROM bookmarks';
+    for (let kill = 0; kill < KILLS; kill += 1) {
+      await storedFiles(phone.page, phone.origin, FIXTURE);
+      await phone.restart('/settings');
+      await phone.tap('erase');
+      await phone.id('erase-input').fill('ERASE');
+      await phone.id('run-banner').waitFor();
+      let acknowledged = false;
+      await killDuring(phone, random, 200, async ({ page }) => {
+        await page.getByTestId('confirm').click();
+        await page.getByTestId('accept-notice').waitFor();
+        acknowledged = true;
+      });
+      await phone.open('/');
+      await phone.id('last-posture').or(phone.id('accept-notice')).waitFor();
+      const erased = await phone.id('accept-notice').isVisible();
+      expect(erased || !acknowledged).toBe(true);
+      if (erased) await phone.tap('accept-notice').then(() => phone.id('progress').waitFor());
+      expect(await storedTexts(phone, counts)).toEqual(erased ? [0, 0, 0] : [3, 2, 4]);
+    }
+  });
+});
