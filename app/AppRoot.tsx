@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider, usePalette } from '@/components/ui/appearance';
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { RenderGuard } from '@/components/ui/TroublePage';
 import { queryClient } from '@/lib/hooks/queryClient';
@@ -38,7 +39,12 @@ function Afterwards() {
   useEffect(() => {
     preloadTabs();
   }, []);
-  return <ToastHost />;
+  return (
+    <>
+      <TapShield />
+      <ToastHost />
+    </>
+  );
 }
 
 export function AppRoot() {

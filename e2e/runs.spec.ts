@@ -70,6 +70,25 @@ test('a second run asks first; Cancel changes nothing; the banner follows on eve
   await expect(phone.button(/Running|Paused/)).toHaveText([/Running/, /Paused/]);
 });
 
+test('a double tap on Start or Pause acts once', async ({ phone }) => {
+  async function doubleTap(testId) {
+    const { x, y, width, height } = await phone.id(testId).boundingBox();
+
+    await phone.page.mouse.click(x + width / 2, y + height / 2, { clickCount: 2, delay: 70 });
+  }
+  await phone.start();
+  await phone.open('/tools/runbooks');
+  await doubleTap(`runbook-start-${other.id}`);
+  await phone.id('run-pause').click({ trial: true });
+  await doubleTap('run-pause');
+  await phone.press('Timeline');
+
+  await expect(phone.text(/^(Paused|Resumed|Ticked.*|Started.*)$/)).toHaveText([
+    'Paused',
+    /^Started/,
+  ]);
+});
+
 test('a swipe only looks, and a note typed just before it is on its own step after a restart', async ({
   phone,
 }) => {

@@ -125,4 +125,4 @@ export function AssessmentEditor({ tool, editOf, source, initial, onHistory, onS
 }
 
 // A long list of High categories scrolls, and leaves the questions their room.
-const styles = StyleSheet.create({ warning: { maxHeight: 60 } });
+const styles = StyleSheet.create({ warning: { maxHeight: 76 } });

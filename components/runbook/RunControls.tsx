@@ -28,11 +28,19 @@ export function RunControls({ run, onTimeline, onSummary }: Props) {
         <Txt kind="tab">Timeline</Txt>
       </Tap>
       {run.state === 'running' && (
-        <ActionButton grow testID="run-pause" icon="pause" label="Pause" onPress={act('pause')} />
+        <ActionButton
+          grow
+          once
+          testID="run-pause"
+          icon="pause"
+          label="Pause"
+          onPress={act('pause')}
+        />
       )}
       {run.state === 'paused' && (
         <ActionButton
           grow
+          once
           testID="run-resume"
           icon="play-arrow"
           label="Resume"
@@ -42,7 +50,7 @@ export function RunControls({ run, onTimeline, onSummary }: Props) {
       {run.state === 'finished' ? (
         <>
           <ActionButton grow label="Summary" onPress={onSummary} />
-          <ActionButton grow look="outline" label="Reopen" onPress={act('reopen')} />
+          <ActionButton grow look="outline" once label="Reopen" onPress={act('reopen')} />
         </>
       ) : (
         <ActionButton

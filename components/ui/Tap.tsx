@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { size } from '@/constants/tokens';
+import { shieldUnder } from './TapShield';
 import { useControlProps } from './useControlProps';
 
 export type TapProps = Omit<PressableProps, 'style' | 'onPress'> &
@@ -7,15 +8,20 @@ export type TapProps = Omit<PressableProps, 'style' | 'onPress'> &
     onPress: () => void;
     /** Announced as disabled, yet still pressable, so that a tap can show what is missing. */
     blocked?: boolean;
+    /** For a control that its own press removes: a double tap then acts once. */
+    once?: boolean;
   };
 
 /** Anything that can be tapped: big enough for a thumb, and visibly pressed. */
-export function Tap({ role = 'button', blocked = false, onPress, style, ...rest }: TapProps) {
+export function Tap({ role = 'button', blocked = false, once, onPress, style, ...rest }: TapProps) {
   const control = useControlProps({ role, blocked: blocked || !!rest.disabled, press: onPress });
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => {
+        if (once) shieldUnder(event.nativeEvent);
+        onPress();
+      }}
       {...control}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

@@ -10,7 +10,7 @@ const STYLE = `
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { font: 12.5px/1.4 ${FONT}; color: ${light.ink}; overflow-wrap: anywhere; }
 h1 { font-size: 25px; line-height: 1.2; }
-h2 { font-size: 15px; margin: 18px 0 6px; break-after: avoid; }
+h2 { font-size: 16px; margin: 18px 0 6px; break-after: avoid; }
 h2.new-page { break-before: page; margin-top: 0; }
 h3 { font-size: 12.5px; margin: 12px 0 0; break-after: avoid; }
 p { margin: 5px 0; break-inside: avoid; }
@@ -18,7 +18,9 @@ p, td, dd { white-space: pre-wrap; }
 .quiet, small, dt { color: ${light.muted}; }
 small { display: block; font-size: 11px; }
 .headline { display: flex; align-items: center; gap: 26px; margin: 14px 0; padding: 16px 22px;
-  border: 2px solid ${light.solid}; border-left-width: 10px; border-radius: 10px; }
+  background: ${light.page}; border-left: 8px solid ${light.solid}; border-radius: 8px; }
+.headline div { flex: 1; }
+.headline .bar { display: block; width: 100%; margin: 4px 0 8px; background: ${light.border}; }
 .headline .figure { flex: none; }
 .headline b { display: block; font-size: 40px; line-height: 1.1; }
 th, .figure span { font-size: 10px; font-weight: bold; letter-spacing: .06em;
@@ -44,15 +46,14 @@ const tag = (name: string, inner: string, attributes = '') =>
 const each = <Item>(items: readonly Item[], render: (item: Item) => string) =>
   items.map(render).join('');
 
+const barHtml = (share: number | undefined) =>
+  share === undefined
+    ? ''
+    : tag('span', tag('i', '', `style="width:${Math.round(100 * share)}%"`), 'class="bar"');
+
 function cellHtml(cell: Cell) {
   const { text, detail, bar } = typeof cell === 'string' ? { text: cell } : cell;
-  const fill = tag('i', '', `style="width:${Math.round(100 * (bar ?? 0))}%"`);
-  return tag(
-    'td',
-    escape(text) +
-      (bar === undefined ? '' : tag('span', fill, 'class="bar"')) +
-      (detail ? tag('small', escape(detail)) : ''),
-  );
+  return tag('td', escape(text) + barHtml(bar) + (detail ? tag('small', escape(detail)) : ''));
 }
 
 function blockHtml(block: Block): string {
@@ -65,7 +66,7 @@ function blockHtml(block: Block): string {
       return tag('p', escape(block.text), block.quiet ? 'class="quiet"' : '');
     case 'headline': {
       const figure = tag('span', escape(block.label)) + tag('b', escape(block.value));
-      const lines = each(block.lines, (line) => tag('p', escape(line)));
+      const lines = barHtml(block.bar) + each(block.lines, (line) => tag('p', escape(line)));
       return tag(
         'div',
         tag('div', figure, 'class="figure"') + tag('div', lines),
@@ -96,7 +97,8 @@ function blockHtml(block: Block): string {
 
 /** One self-contained page. Its policy forbids scripts and every kind of load. */
 export function renderHtml(doc: Doc, { cssMargins }: { cssMargins: boolean }) {
-  const page = `@page { size: A4; margin: ${cssMargins ? PAGE.margin : 0}pt; }`;
+  const numbers = `@bottom-right { content: counter(page) ' of ' counter(pages); font: 10px ${FONT}; }`;
+  const page = `@page { size: A4; margin: ${cssMargins ? `${PAGE.margin}pt; ${numbers}` : '0pt;'} }`;
   return `<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">

@@ -11,7 +11,7 @@ export type Block =
   | { kind: 'heading'; text: string; newPage?: boolean }
   | { kind: 'subheading'; text: string }
   | { kind: 'paragraph'; text: string; quiet?: boolean }
-  | { kind: 'headline'; label: string; value: string; lines: string[] }
+  | { kind: 'headline'; label: string; value: string; bar?: number; lines: string[] }
   | { kind: 'facts'; rows: [label: string, value: string][] }
   | { kind: 'table'; columns: [title: string, widthPercent: number][]; rows: Cell[][] }
   | { kind: 'trend'; points: TrendPoint[] };

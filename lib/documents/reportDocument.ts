@@ -33,7 +33,8 @@ function summary({ score, parts, trend, nextSteps }: PostureReport): Block[] {
       kind: 'headline',
       label: 'Posture score',
       value: `${score}`,
-      lines: [`Out of 100. Higher is better.`, describeTrend(trend)],
+      bar: score / 100,
+      lines: ['Out of 100. Higher is better.', describeTrend(trend)],
     },
     heading('What the score is made of'),
     {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { deleteAssessment, latestResults, saveAssessment } from '@/lib/commands/assessments';
 import { blankDraft, keepDraft } from '@/lib/commands/drafts';
 import { takeSnapshot } from '@/lib/commands/reports';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { PHASES } from '@/constants/vocabulary';
 import { disk } from '@/harness/standIns/expoSqlite';
 import { actOnRun, bankRunningRun, startRun } from '@/lib/commands/runs';

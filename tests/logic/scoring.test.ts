@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { overallProgress } from '@/lib/rules/progress';
 import { describeHighs } from '@/lib/rules/resultWording';
 import {

@@ -18,7 +18,7 @@ import { freshRepository, printsToCache, renderTools, SLOW } from './support';
 const pause = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
 async function press(testId) {
-  fireEvent.press(await screen.findByTestId(testId, {}, SLOW));
+  fireEvent.press(await screen.findByTestId(testId, {}, SLOW), { nativeEvent: {} });
   await pause(50);
 }
 
