@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 // The worked cases for time zones and daylight saving are set in New York.
 process.env.TZ = 'America/New_York';
 
@@ -35,6 +37,10 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
+      // The bottom sheet's worklets need Babel, as they get it from Metro.
+      transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(@gorhom|'),
+      ),
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['<rootDir>/tests/phone/setup.ts'],
     },

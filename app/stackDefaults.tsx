@@ -6,7 +6,11 @@ import { RenderGuard } from '@/components/ui/TroublePage';
  * screens with `getComponent`, so inline requires load each when it is first opened.
  */
 export const stackDefaults = {
-  screenOptions: { headerShown: false },
+  screenOptions: {
+    headerShown: false,
+    // A swipe back starts at the edge only. Elsewhere it changes phase or pans a diagram.
+    fullScreenGestureEnabled: false,
+  },
   screenLayout: ({ children }: { children: ReactElement }) => (
     <RenderGuard level="inner">{children}</RenderGuard>
   ),

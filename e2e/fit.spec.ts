@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { sampleDatabase } from '@/harness/sampleData';
 import { setTextScale, tour, visit } from '@/harness/tour';
 import { expect, test } from './phone';
@@ -50,6 +50,7 @@ for (const [name, check, options, textScale = 1] of [
   ['passes axe in dark', seriousViolations, { colorScheme: 'dark' }],
   ['fits 320 by 568', fit, { viewport: { width: 320, height: 568 } }],
   ['fits 320 by 568 at text scale 1.6', fit, { viewport: { width: 320, height: 568 } }, 1.6],
+  ['fits a phone on its side', fit, { viewport: { width: 667, height: 375 } }],
   ['fits an upright tablet', fit, { viewport: { width: 820, height: 1180 } }],
   [
     'fits a tablet on its side at text scale 1.6',

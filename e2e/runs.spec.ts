@@ -89,6 +89,21 @@ test('a double tap on Start or Pause acts once', async ({ phone }) => {
   ]);
 });
 
+test('the second half of a double tap does not answer the sheet that the first opened', async ({
+  phone,
+}) => {
+  await phone.start();
+  await phone.open('/tools/severity');
+  for (const position of [0, 5]) {
+    await phone
+      .id(/^factor-/)
+      .nth(position)
+      .click({ clickCount: 2, delay: 100 });
+    await phone.press('Close');
+  }
+  await expect(phone.text('0 of 6 set')).toBeVisible();
+});
+
 test('a swipe only looks, and a note typed just before it is on its own step after a restart', async ({
   phone,
 }) => {

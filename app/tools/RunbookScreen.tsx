@@ -23,7 +23,7 @@ export function RunbookScreen({ route, navigation }: ToolsProps<'Runbook'>) {
       footer={
         <ActionButton
           grow
-          once
+
           icon="play-arrow"
           label="Start"
           onPress={() => attempt({ runbook }, ({ id }) => navigation.replace('Run', { runId: id }))}

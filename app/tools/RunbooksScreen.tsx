@@ -51,7 +51,7 @@ export function RunbooksScreen({ navigation }: ToolsProps<'Runbooks'>) {
                       />
                       <ActionButton
                         small
-                        once
+
                         testID={`runbook-start-${id}`}
                         icon="play-arrow"
                         label="Start"

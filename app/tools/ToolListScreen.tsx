@@ -8,7 +8,7 @@ import { TOOL_NAMES, type Tool } from '@/constants/vocabulary';
 import { payloads } from '@/lib/content/payloads';
 import { useLastResults } from '@/lib/hooks/useOverviews';
 import { counted, formatDay } from '@/lib/rules/format';
-import { describeResult } from '@/lib/rules/resultWording';
+import { describeHighs, describeResult } from '@/lib/rules/resultWording';
 import { describeState } from '@/lib/rules/runFacts';
 import { describeSeverity } from '@/lib/rules/severity';
 import type { ToolsProps } from '../routes';
@@ -38,7 +38,10 @@ export function ToolListScreen({ navigation }: ToolsProps<'ToolList'>) {
       icon,
       TOOL_NAMES[tool],
       job,
-      last && dated(describeResult(last), last.createdAt),
+      last &&
+        [dated(describeResult(last), last.createdAt), describeHighs(last)]
+          .filter(Boolean)
+          .join('\n'),
       () => navigation.navigate('Assess', { tool }),
     );
   };

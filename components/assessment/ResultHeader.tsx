@@ -3,13 +3,15 @@ import { Pill } from '@/components/ui/indicators';
 import { Row, Stack } from '@/components/ui/layout';
 import { Txt } from '@/components/ui/Txt';
 import type { Tool } from '@/constants/vocabulary';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { resultWording } from '@/lib/rules/resultWording';
 import { riskBand, type Result } from '@/lib/rules/scoring';
 
 type Props = { tool: Tool; result: Result | null; status?: string; testID?: string };
 
 export function ResultHeader({ tool, result, status, testID }: Props) {
-  const { measure, direction, figure, share } = resultWording[tool];
+  const { measure, direction, figure, phrase, share } = resultWording[tool];
+  useAnnouncement(result && phrase(result));
   return (
     <Row gap="md">
       <Gauge size={72} share={result ? share(result) : 0}>

@@ -6,6 +6,7 @@ import { TextButton } from '@/components/ui/buttons';
 import { layout, Row } from '@/components/ui/layout';
 import { Panel } from '@/components/ui/panels';
 import { Txt } from '@/components/ui/Txt';
+import { LIMITS } from '@/constants/limits';
 import type { ChecklistChange } from '@/lib/commands/checklist';
 import { categoryName } from '@/lib/content/categories';
 import { useChecklistNote } from '@/lib/hooks/useChecklist';
@@ -30,7 +31,7 @@ export const ChecklistCard = memo(function ChecklistCard({ item, state, onTick }
         checked={!!state?.done}
         onPress={() => onTick({ itemId, done: !state?.done })}
       />
-      {open || retry ? (
+      {open || retry || note.length > LIMITS.note ? (
         <NoteField
           about={item.text}
           value={note}

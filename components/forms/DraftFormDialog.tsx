@@ -3,7 +3,7 @@ import { useStoredDraft } from '@/lib/hooks/useStoredDraft';
 import type { Draft } from '@/lib/schemas/assessment';
 import { FormDialog, type FormDialogProps } from './FormDialog';
 
-type Props<Output> = Omit<FormDialogProps<Output>, 'initial' | 'onType' | 'onSubmit'> & {
+type Props<Output> = Omit<FormDialogProps<Output>, 'onType' | 'onSubmit'> & {
   /** Call `done` once the values are stored: it drops the draft and closes the dialog. */
   onSubmit: (values: Output, done: () => void) => void;
 };
@@ -17,7 +17,7 @@ function Loaded<Output>({ stored, onSubmit, ...form }: Props<Output> & { stored:
   return (
     <FormDialog
       {...form}
-      initial={draft.text}
+      initial={{ ...form.initial, ...draft.text }}
       onType={type}
       onSubmit={(values) => onSubmit(values, done)}
     />

@@ -5,6 +5,7 @@ import { layout, Row } from '@/components/ui/layout';
 import { FocusedFieldContext } from '@/components/ui/ScrollBody';
 import { Txt, useTextStyle } from '@/components/ui/Txt';
 import { radius, size, space } from '@/constants/tokens';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { overLimit } from '@/lib/rules/format';
 
 export type TextFieldProps = TextInputProps & {
@@ -27,6 +28,7 @@ export function TextField(props: TextFieldProps) {
   const { lineHeight, ...text } = useTextStyle('body');
   const { length } = untrimmed ? input.value : input.value.trim();
   const problem = limit && length > limit ? overLimit(length, limit) : error;
+  useAnnouncement(problem);
 
   return (
     <View ref={box} collapsable={false} style={styles.box}>
@@ -34,8 +36,8 @@ export function TextField(props: TextFieldProps) {
       <TextInput
         aria-label={label}
         placeholderTextColor={usePalette().muted}
-        onFocus={() => follow(box.current)}
-        onBlur={() => follow(null)}
+        onFocus={() => follow?.(box.current)}
+        onBlur={() => follow?.(null)}
         {...input}
         style={[
           styles.input,

@@ -13,6 +13,15 @@ const MOST_ZOOM = 4;
 const ZOOM_STEP = 1.5;
 const PAN_STEP = 80;
 
+const BUTTONS = [
+  ['zoom-out', 'Zoom out', 1 / ZOOM_STEP, 0, 0],
+  ['zoom-in', 'Zoom in', ZOOM_STEP, 0, 0],
+  ['chevron-left', 'Pan left', 1, PAN_STEP, 0],
+  ['expand-less', 'Pan up', 1, 0, PAN_STEP],
+  ['expand-more', 'Pan down', 1, 0, -PAN_STEP],
+  ['chevron-right', 'Pan right', 1, -PAN_STEP, 0],
+] as const;
+
 /** Pinch and drag, or the buttons that do the same. */
 export function DiagramViewer({ diagram }: { diagram: Diagram }) {
   const styles = useStyles();
@@ -56,12 +65,15 @@ export function DiagramViewer({ diagram }: { diagram: Diagram }) {
         </View>
       </GestureDetector>
       <Row gap="xs" style={styles.controls}>
-        <GlyphButton icon="zoom-out" label="Zoom out" onPress={() => move(1 / ZOOM_STEP, 0, 0)} />
-        <GlyphButton icon="zoom-in" label="Zoom in" onPress={() => move(ZOOM_STEP, 0, 0)} />
-        <GlyphButton icon="chevron-left" label="Pan left" onPress={() => move(1, PAN_STEP, 0)} />
-        <GlyphButton icon="expand-less" label="Pan up" onPress={() => move(1, 0, PAN_STEP)} />
-        <GlyphButton icon="expand-more" label="Pan down" onPress={() => move(1, 0, -PAN_STEP)} />
-        <GlyphButton icon="chevron-right" label="Pan right" onPress={() => move(1, -PAN_STEP, 0)} />
+        {BUTTONS.map(([icon, label, factor, right, down]) => (
+          <GlyphButton
+            key={icon}
+            icon={icon}
+            label={label}
+            once={false}
+            onPress={() => move(factor, right, down)}
+          />
+        ))}
       </Row>
     </GestureHandlerRootView>
   );

@@ -24,7 +24,7 @@ export function ExamRun({ exam }: { exam: Exam }) {
   const [submitting, setSubmitting] = useState(false);
   const answer = useAnswerExam();
   const submit = useSubmitExam();
-  const overdue = useTicking((now) => examTimeLeft(exam, now.wall) === 0);
+  const overdue = useTicking((now) => examTimeLeft(exam, now) === 0);
   useEffect(() => {
     if (overdue) submit('if overdue');
   }, [overdue, submit]);
@@ -42,7 +42,7 @@ export function ExamRun({ exam }: { exam: Exam }) {
             underAnHour
             testID="exam-timer"
             kind="title"
-            ms={(now) => examTimeLeft(exam, now.wall)}
+            ms={(now) => examTimeLeft(exam, now)}
           />
         </Row>
       }
@@ -52,12 +52,14 @@ export function ExamRun({ exam }: { exam: Exam }) {
             grow
             look="outline"
             label="Previous"
+            once={false}
             disabled={index === 0}
             onPress={() => setIndex(index - 1)}
           />
           <ActionButton
             grow
             testID="next"
+            once={last}
             label={last ? 'Finish' : 'Next'}
             onPress={() => (last ? setSubmitting(true) : setIndex(index + 1))}
           />

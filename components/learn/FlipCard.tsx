@@ -20,7 +20,7 @@ export function FlipCard({ card, flipped, onFlip }: Props) {
   }));
 
   return (
-    <Tap testID="flashcard" onPress={onFlip}>
+    <Tap testID="flashcard" once={false} onPress={onFlip}>
       <Animated.View style={turned}>
         <Panel ruled={flipped} gap="md" aria-live="polite" style={styles.card}>
           <Txt kind="overline">{flipped ? 'Answer' : 'Question'}</Txt>

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { RetrySave } from '@/components/ui/messages';
 import { NotFoundPage, PageFrame } from '@/components/ui/PageFrame';
@@ -64,7 +64,11 @@ export function QuizRun({ chapterId, source, initial, onSaved }: Props) {
           onChoose={(option) => {
             if (!draft.text.startedAt) type({ startedAt: toIso(wallTime()) });
             answer(question.id, option);
-            buzz(option === question.correctIndex ? 'good' : 'bad');
+            const isRight = option === question.correctIndex;
+            buzz(isRight ? 'good' : 'bad');
+            AccessibilityInfo.announceForAccessibility(
+              `${isRight ? 'Right' : 'Wrong'}. ${question.explanation}`,
+            );
           }}
         />
         {chosen !== null && (

@@ -2,6 +2,7 @@ import { TextButton } from '@/components/ui/buttons';
 import { layout, Row, Stack } from '@/components/ui/layout';
 import { LiveTime } from '@/components/ui/LiveTime';
 import { Txt } from '@/components/ui/Txt';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { describeState } from '@/lib/rules/runFacts';
 import { activeMs } from '@/lib/rules/runTime';
 import { describeSeverity } from '@/lib/rules/severity';
@@ -12,6 +13,7 @@ type Props = { run: Run; severity: Incident | null; onRate: () => void };
 
 export function RunClock({ run, severity, onRate }: Props) {
   const rating = severity && describeSeverity(severity);
+  useAnnouncement(describeState(run));
   return (
     <Stack gap="none">
       <Row wrap gap="none" style={layout.between}>

@@ -30,7 +30,7 @@ export function RunControls({ run, onTimeline, onSummary }: Props) {
       {run.state === 'running' && (
         <ActionButton
           grow
-          once
+
           testID="run-pause"
           icon="pause"
           label="Pause"
@@ -40,7 +40,7 @@ export function RunControls({ run, onTimeline, onSummary }: Props) {
       {run.state === 'paused' && (
         <ActionButton
           grow
-          once
+
           testID="run-resume"
           icon="play-arrow"
           label="Resume"
@@ -50,7 +50,7 @@ export function RunControls({ run, onTimeline, onSummary }: Props) {
       {run.state === 'finished' ? (
         <>
           <ActionButton grow label="Summary" onPress={onSummary} />
-          <ActionButton grow look="outline" once label="Reopen" onPress={act('reopen')} />
+          <ActionButton grow look="outline" label="Reopen" onPress={act('reopen')} />
         </>
       ) : (
         <ActionButton

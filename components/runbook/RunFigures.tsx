@@ -7,6 +7,7 @@ import { useTicking } from '@/lib/hooks/useTicking';
 import { SECOND } from '@/lib/rules/arithmetic';
 import { formatDuration, formatInstant } from '@/lib/rules/format';
 import { runFacts } from '@/lib/rules/runFacts';
+import { recordedNote } from '@/lib/rules/runSteps';
 import { bank } from '@/lib/rules/runTime';
 import type { Run } from '@/lib/schemas/run';
 import { clock } from '@/lib/services/clock';
@@ -44,7 +45,7 @@ export function RunFigures({ run }: { run: Run }) {
 
 export function RunNotes({ run }: { run: Run }) {
   const remarks = run.steps.flatMap(({ id, phase, text }) => {
-    const [note, reason] = [run.notes[id]?.trim(), run.skipped[id]];
+    const [note, reason] = [recordedNote(run, id), run.skipped[id]];
     const said = [reason && `Skipped: ${reason}`, note].filter(Boolean).join('\n');
     return said ? [{ id, phase, text, said }] : [];
   });

@@ -34,7 +34,8 @@ export const StepCard = memo(function StepCard(props: Props) {
   const { save, retry } = useAutosaveOnRun();
   const stepId = step.id;
   const skipped = skipReason !== undefined;
-  const expanded = open || !!retry;
+  // A note that is not in the record must not look as if it were.
+  const expanded = open || !!retry || note.length > LIMITS.note;
   const pending = !tickedAt && !skipped;
 
   return (
@@ -57,9 +58,9 @@ export const StepCard = memo(function StepCard(props: Props) {
       <Row wrap gap="none" style={layout.between}>
         <TextButton
           testID={`step-open-${stepId}`}
-          icon={open ? 'expand-less' : 'expand-more'}
+          icon={expanded ? 'expand-less' : 'expand-more'}
           label={step.how ? 'Details and note' : 'Note'}
-          aria-expanded={open}
+          aria-expanded={expanded}
           onPress={() => setOpen(!open)}
         />
         {!finished && pending && (

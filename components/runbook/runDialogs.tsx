@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { DraftFormDialog } from '@/components/forms/DraftFormDialog';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { Txt } from '@/components/ui/Txt';
@@ -90,7 +91,8 @@ export function LogEntryDialog({ runId, onClose }: OfRunId) {
 
 export function CorrectTimeDialog({ run, phase, onClose }: OfRun & { phase: Phase }) {
   const act = useActOnRun();
-  const old = phaseTimeMs(run, phase, clock.now());
+  const [old] = useState(() => phaseTimeMs(run, phase, clock.now()));
+  const isUnchanged = (ms: number) => ms === old - (old % MINUTE);
   const number = { inputMode: 'numeric', selectTextOnFocus: true } as const;
   return (
     <FormDialog
@@ -103,7 +105,11 @@ export function CorrectTimeDialog({ run, phase, onClose }: OfRun & { phase: Phas
         minutes: `${Math.floor((old % HOUR) / MINUTE)}`,
       }}
       confirmLabel="Correct"
-      onSubmit={(ms) => act({ runId: run.id, action: { type: 'correct', phase, ms } }, onClose)}
+      onSubmit={(ms) =>
+        isUnchanged(ms)
+          ? onClose()
+          : act({ runId: run.id, action: { type: 'correct', phase, ms } }, onClose)
+      }
       onClose={onClose}
     />
   );
@@ -112,13 +118,17 @@ export function CorrectTimeDialog({ run, phase, onClose }: OfRun & { phase: Phas
 export function RenameDialog({ run, onClose }: OfRun) {
   const act = useActOnRun();
   return (
-    <FormDialog
+    <DraftFormDialog
+      owner={run.id}
+      name="rename"
       title="Rename this run"
       schema={titleForm}
       fields={{ title: { label: 'Title', limit: LIMITS.title, testID: 'title-input' } }}
       initial={{ title: run.title }}
       confirmLabel="Rename"
-      onSubmit={({ title }) => act({ runId: run.id, action: { type: 'rename', title } }, onClose)}
+      onSubmit={({ title }, done) =>
+        act({ runId: run.id, action: { type: 'rename', title } }, done)
+      }
       onClose={onClose}
     />
   );
@@ -127,14 +137,16 @@ export function RenameDialog({ run, onClose }: OfRun) {
 export function DetectedDialog({ run, onClose }: OfRun) {
   const act = useActOnRun();
   return (
-    <FormDialog
+    <DraftFormDialog
+      owner={run.id}
+      name="detected"
       title="When was it detected?"
       schema={detectedForm(wallTime, run.startedAt)}
       fields={{ at: timeField('Detected at', 'The start of the run') }}
       initial={{ at: run.detectedAt ? formatTypeable(run.detectedAt) : '' }}
       preview={understood}
       confirmLabel="Save"
-      onSubmit={({ at }) => act({ runId: run.id, action: { type: 'detected', at } }, onClose)}
+      onSubmit={({ at }, done) => act({ runId: run.id, action: { type: 'detected', at } }, done)}
       onClose={onClose}
     />
   );

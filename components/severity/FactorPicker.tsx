@@ -34,6 +34,7 @@ export function FactorPicker({ factor, picked, flagged, onPick }: Props) {
             {factor.options.map(({ label, value }, index) => (
               <OptionRow
                 key={label}
+                once
                 testID={`option-${index}`}
                 lead={`${value}`}
                 label={label}

@@ -13,10 +13,11 @@ function RunChoices({ runId, onPick }: Props) {
   const { data, loadMore } = useRunList();
   return (
     <OptionGroup label="Run">
-      <OptionRow label="No run" checked={!runId} onPress={() => onPick('')} />
+      <OptionRow once label="No run" checked={!runId} onPress={() => onPick('')} />
       {[...(data?.open ?? []), ...(data?.rows ?? [])].map(({ id, title, startedAt }) => (
         <OptionRow
           key={id}
+          once
           label={`${title} · ${formatInstant(startedAt)}`}
           checked={id === runId}
           onPress={() => onPick(id)}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { ActionButton, TextButton } from '@/components/ui/buttons';
 import { Gauge } from '@/components/ui/Gauge';
@@ -6,10 +7,11 @@ import { Pill } from '@/components/ui/indicators';
 import { Row, Stack } from '@/components/ui/layout';
 import { RetrySave } from '@/components/ui/messages';
 import { PageFrame } from '@/components/ui/PageFrame';
-import { ScrollBody } from '@/components/ui/ScrollBody';
+import { ScrollBody, type Scroller } from '@/components/ui/ScrollBody';
 import { Txt } from '@/components/ui/Txt';
 import { LIMITS } from '@/constants/limits';
 import factors from '@/content/severity-factors.json';
+import { useAnnouncement } from '@/lib/hooks/useAnnouncement';
 import { useDraft } from '@/lib/hooks/useDraft';
 import { useSaveIncident } from '@/lib/hooks/useIncidents';
 import type { Stored } from '@/lib/hooks/useStored';
@@ -27,16 +29,21 @@ export function SeverityForm({ source, initial, onHistory, onSaved }: Props) {
   const { draft, answer, type, retry } = useDraft(initial);
   const [flagged, setFlagged] = useState(false);
   const [naming, setNaming] = useState(false);
+  const scroller = useRef<Scroller>(null);
+  const firstGap = useRef<View>(null);
   const save = useSaveIncident();
 
   const { score, rating, unset } = rateSeverity(factors, draft.answers);
+  useAnnouncement(`${rating} ${score}`);
   const runId = draft.text.runId ?? draft.owner;
+  const gap = factors.find(({ id }) => draft.answers[id] === undefined);
   const obstacle = unset
     ? `Set ${counted(unset, 'more factor')} to save.`
     : rating === 'None' && 'A rating of None cannot be saved.';
 
   function onSave() {
     setFlagged(true);
+    if (firstGap.current) scroller.current?.scrollToView(firstGap.current);
     if (obstacle) toast.failed(obstacle);
     else setNaming(true);
   }
@@ -78,15 +85,16 @@ export function SeverityForm({ source, initial, onHistory, onSaved }: Props) {
         />
       }
     >
-      <ScrollBody>
+      <ScrollBody ref={scroller}>
         {factors.map((factor) => (
-          <FactorPicker
-            key={factor.id}
-            factor={factor}
-            picked={draft.answers[factor.id]}
-            flagged={flagged}
-            onPick={(index) => answer(factor.id, index)}
-          />
+          <View key={factor.id} ref={factor === gap ? firstGap : null} collapsable={false}>
+            <FactorPicker
+              factor={factor}
+              picked={draft.answers[factor.id]}
+              flagged={flagged}
+              onPick={(index) => answer(factor.id, index)}
+            />
+          </View>
         ))}
         <RunLinkPicker runId={runId} onPick={(id) => type({ runId: id })} />
       </ScrollBody>

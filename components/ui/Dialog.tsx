@@ -33,12 +33,12 @@ export function Dialog({ title, message, confirm, onClose, children }: DialogPro
             {children}
           </ScrollView>
           <Row wrap style={styles.actions}>
-            <ActionButton small grow once look="outline" label="Cancel" onPress={onClose} />
+            <ActionButton small grow look="outline" label="Cancel" onPress={onClose} />
             {confirm && (
               <ActionButton
                 small
                 grow
-                once
+
                 testID="confirm"
                 look={confirm.danger ? 'danger' : 'solid'}
                 label={confirm.label}

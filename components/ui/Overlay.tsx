@@ -1,7 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { toast } from '@/lib/services/toast';
 import { usePalette } from './appearance';
+import { FocusedFieldContext } from './ScrollBody';
+import { TapShield } from './TapShield';
 import { ToastHost } from './ToastHost';
 
 type Props = { title: string; onClose: () => void; children: ReactNode };
@@ -10,6 +13,11 @@ type Props = { title: string; onClose: () => void; children: ReactNode };
 export function Overlay({ title, onClose, children }: Props) {
   // A toast shown in here would vanish with the modal.
   useEffect(() => toast.showAgain, []);
+  // A modal would stay over the next screen, as after a browser's Back.
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) onClose();
+  }, [focused, onClose]);
   return (
     <Modal
       transparent
@@ -20,8 +28,10 @@ export function Overlay({ title, onClose, children }: Props) {
       onRequestClose={onClose}
     >
       <View style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}>
-        {children}
+        {/* The page behind must not scroll to a field in here. */}
+        <FocusedFieldContext value={null}>{children}</FocusedFieldContext>
       </View>
+      <TapShield />
       <ToastHost />
     </Modal>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, View } from 'react-native';
+import { ActivityIndicator, KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/tokens';
 import type { Stored } from '@/lib/hooks/useStored';
@@ -30,7 +30,15 @@ type Props = {
 
 function BackButton({ tone }: { tone: Tone }) {
   const navigation = useNavigation();
-  return <GlyphButton icon="arrow-back" label="Back" tone={tone} onPress={navigation.goBack} />;
+  return (
+    <GlyphButton
+      icon="arrow-back"
+      label="Back"
+      once={false}
+      tone={tone}
+      onPress={navigation.goBack}
+    />
+  );
 }
 
 function NotFound() {
@@ -73,13 +81,23 @@ export function PageFrame(props: Props) {
   } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no height to spare, so what is pinned stands beside the page.
+  const beside = pinned !== undefined && height < 500 && width > height;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const tone = slab ? 'onSlab' : 'ink';
   const absent = source && (source.data === undefined || source.data === null);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
-      <View style={[slab ? styles.slab : styles.header, sides, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, beside && styles.sideBySide]}>
+      <View
+        style={[
+          slab ? styles.slab : styles.header,
+          sides,
+          { paddingTop: insets.top },
+          beside && styles.aside,
+        ]}
+      >
         <Row gap="none" style={[layout.column, styles.bar, level !== 'inner' && styles.indented]}>
           {level === 'inner' && <BackButton tone={tone} />}
           <Txt
@@ -97,29 +115,31 @@ export function PageFrame(props: Props) {
         {pinned ? <Stack style={[layout.column, styles.pinned]}>{pinned}</Stack> : null}
       </View>
 
-      {source?.unreadable ? (
-        <View style={[layout.column, styles.damage]}>
-          <Callout problem>
-            {`${counted(source.unreadable, 'saved item')} could not be read. The rest are shown, and nothing was deleted.`}
-          </Callout>
+      <View style={layout.grow}>
+        {source?.unreadable ? (
+          <View style={[layout.column, styles.damage]}>
+            <Callout problem>
+              {`${counted(source.unreadable, 'saved item')} could not be read. The rest are shown, and nothing was deleted.`}
+            </Callout>
+          </View>
+        ) : null}
+        <View role="main" style={[layout.grow, sides]}>
+          {absent ? <Absent source={source} /> : children}
         </View>
-      ) : null}
-      <View role="main" style={[layout.grow, sides]}>
-        {absent ? <Absent source={source} /> : children}
-      </View>
 
-      {footer && !absent ? (
-        <View
-          style={[
-            styles.footer,
-            sides,
-            footerHidden && styles.hidden,
-            level === 'standalone' && { paddingBottom: insets.bottom },
-          ]}
-        >
-          <Row style={[layout.column, styles.actions]}>{footer}</Row>
-        </View>
-      ) : null}
+        {footer && !absent ? (
+          <View
+            style={[
+              styles.footer,
+              sides,
+              footerHidden && styles.hidden,
+              level === 'standalone' && { paddingBottom: insets.bottom },
+            ]}
+          >
+            <Row style={[layout.column, styles.actions]}>{footer}</Row>
+          </View>
+        ) : null}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -134,6 +154,8 @@ export function NotFoundPage({ title }: { title: string }) {
 
 const useStyles = themed((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
+  sideBySide: { flexDirection: 'row' },
+  aside: { width: '42%', paddingRight: 0 },
   header: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.hairline },
   slab: { backgroundColor: palette.slab },
   bar: { minHeight: 52, paddingHorizontal: space.xs },

@@ -11,7 +11,7 @@ import { space } from '@/constants/tokens';
 import { layout } from './layout';
 
 /** A field reports its box here while it has the focus, so that it stays above the keyboard. */
-export const FocusedFieldContext = createContext<(box: View | null) => void>(() => undefined);
+export const FocusedFieldContext = createContext<((box: View | null) => void) | null>(null);
 
 export type Scroller = { scrollToView: (view: View) => void };
 

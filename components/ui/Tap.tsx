@@ -8,18 +8,19 @@ export type TapProps = Omit<PressableProps, 'style' | 'onPress'> &
     onPress: () => void;
     /** Announced as disabled, yet still pressable, so that a tap can show what is missing. */
     blocked?: boolean;
-    /** For a control that its own press removes: a double tap then acts once. */
+    /** A double tap acts once. It is on for buttons, except those that open and close. */
     once?: boolean;
   };
 
 /** Anything that can be tapped: big enough for a thumb, and visibly pressed. */
 export function Tap({ role = 'button', blocked = false, once, onPress, style, ...rest }: TapProps) {
+  const shielded = once ?? (role === 'button' && rest['aria-expanded'] === undefined);
   const control = useControlProps({ role, blocked: blocked || !!rest.disabled, press: onPress });
   return (
     <Pressable
       role={role}
       onPress={(event) => {
-        if (once) shieldUnder(event.nativeEvent);
+        if (shielded) shieldUnder(event.nativeEvent);
         onPress();
       }}
       {...control}

@@ -18,8 +18,8 @@ export function shieldUnder({ pageX, pageY }: GestureResponderEvent['nativeEvent
 }
 
 /**
- * Takes the second half of a double tap. Start, Pause or a dialog's button can be gone by then,
- * and the tap would land on whatever took its place.
+ * Takes the second half of a double tap, which would land on whatever the first half brought up:
+ * a step of the run that Start opened, or a dialog's Delete. One at the root, and one in each modal.
  */
 export function TapShield() {
   const spot = useShield((state) => state.spot);

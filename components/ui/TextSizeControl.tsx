@@ -18,6 +18,7 @@ export function TextSizeControl({ children }: { children?: ReactNode }) {
   const button = (mark: string, meaning: string, by: number, atEnd: boolean) => (
     <Tap
       aria-label={`${mark} ${meaning}`}
+      once={false}
       blocked={atEnd}
       onPress={() => resize(by)}
       style={layout.centered}

@@ -1,6 +1,6 @@
 import quizQuestions from '@/content/quiz-questions.json';
 import { toIso } from '@/lib/rules/arithmetic';
-import { drawExam, examTimeLeft, markExam } from '@/lib/rules/exam';
+import { checkDeadline, drawExam, examTimeLeft, markExam } from '@/lib/rules/exam';
 import { gradeCard } from '@/lib/rules/flashcards';
 import type { Draft } from '@/lib/schemas/assessment';
 import type { QuizAttempt } from '@/lib/schemas/study';
@@ -32,24 +32,26 @@ export const saveQuiz: Command<FinishedQuiz, QuizAttempt> = async (db, input, no
 
 export const startExam: Command<void> = async (db, _, now) => {
   if (await db.latest('exams')) return;
-  await db.save('exams', drawExam(newId(), quizQuestions, now.wall, Math.random));
+  await db.save('exams', drawExam(newId(), quizQuestions, now, Math.random));
 };
 
 type ExamAnswer = { questionId: string; chosen: number };
 
 export const answerExam: Command<ExamAnswer> = async (db, { questionId, chosen }, now) => {
   const exam = await db.latest('exams');
-  if (!exam || !examTimeLeft(exam, now.wall)) return;
+  if (!exam || !examTimeLeft(exam, now)) return;
   const questions = exam.questions.map((asked) =>
     asked.id === questionId ? { ...asked, chosen } : asked,
   );
-  await db.save('exams', { ...exam, questions });
+  await db.save('exams', { ...checkDeadline(exam, now), questions });
 };
 
 export const submitExam: Command<'now' | 'if overdue'> = async (db, when, now) => {
   const exam = await db.latest('exams');
-  if (!exam || (when === 'if overdue' && examTimeLeft(exam, now.wall))) return;
-  await db.save('attempts', markExam(exam, now.wall));
+  if (!exam) return;
+  if (when === 'if overdue' && examTimeLeft(exam, now))
+    return db.save('exams', checkDeadline(exam, now));
+  await db.save('attempts', markExam(exam, now));
   await db.delete('exams', exam.id);
 };
 

@@ -98,11 +98,11 @@ function blockHtml(block: Block): string {
 /** One self-contained page. Its policy forbids scripts and every kind of load. */
 export function renderHtml(doc: Doc, { cssMargins }: { cssMargins: boolean }) {
   const numbers = `@bottom-right { content: counter(page) ' of ' counter(pages); font: 10px ${FONT}; }`;
-  const page = `@page { size: A4; margin: ${cssMargins ? `${PAGE.margin}pt; ${numbers}` : '0pt;'} }`;
+  const page = `@page { size: A4; margin: ${PAGE.margin}pt; ${numbers} }`;
   return `<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${escape(doc.fileName)}</title><style>${page}${STYLE}</style></head>
+<title>${escape(doc.fileName)}</title><style>${cssMargins ? page : ''}${STYLE}</style></head>
 <body><h1>${escape(doc.title)}</h1><p class="quiet">${escape(doc.subtitle)}</p>
 ${each(doc.blocks, blockHtml)}</body></html>`;
 }

@@ -7,7 +7,13 @@ import {
   formatZonedPrecise,
 } from '@/lib/rules/format';
 import { describeState, runFacts } from '@/lib/rules/runFacts';
-import { describeTally, openStepsByUrgency, stepsOf, stepStatus } from '@/lib/rules/runSteps';
+import {
+  describeTally,
+  openStepsByUrgency,
+  recordedNote,
+  stepsOf,
+  stepStatus,
+} from '@/lib/rules/runSteps';
 import { bank } from '@/lib/rules/runTime';
 import { describeSeverity } from '@/lib/rules/severity';
 import type { Incident } from '@/lib/schemas/assessment';
@@ -52,7 +58,7 @@ function phaseTimes(run: Run): Block {
 }
 
 function stepRow(run: Run, { id, text, how }: RunStep): Cell[] {
-  const [note, tickedAt] = [run.notes[id]?.trim(), run.checkedAt[id]];
+  const [note, tickedAt] = [recordedNote(run, id), run.checkedAt[id]];
   return [
     { text: how ? text : `${text} (added)`, detail: note && `Note: ${note}` },
     {

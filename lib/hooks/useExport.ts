@@ -8,12 +8,13 @@ export type ExportFormat = 'pdf' | 'text';
 /** Gives the document to export, or null if it has already shown why there is none. */
 export type DocSource = () => Promise<Doc | null>;
 
-/** One export at a time. Cancelling a share sheet looks like success, so none is announced. */
+/** One PDF at a time. Cancelling a share sheet looks like success, so none is announced. */
 export function useExport(source: DocSource, onSettled: () => void) {
   const underWay = useRef(false);
   return async (format: ExportFormat) => {
     if (underWay.current) return;
-    underWay.current = true;
+    // On iOS, sharing text may never settle, so it must not block the next try.
+    underWay.current = format === 'pdf';
     try {
       const doc = await source();
       if (doc) await (format === 'pdf' ? exportPdf(doc) : exportText(doc));

@@ -1,6 +1,8 @@
 import type { QuizQuestion } from '@/lib/schemas/content';
+import type { Moment } from '@/lib/schemas/run';
 import type { Exam, QuizAttempt } from '@/lib/schemas/study';
-import { clamp, MINUTE, toIso } from './arithmetic';
+import { MINUTE, toIso } from './arithmetic';
+import { spanBetween } from './span';
 
 export const EXAM_QUESTIONS = 30;
 export const EXAM_MS = 30 * MINUTE;
@@ -8,7 +10,7 @@ export const EXAM_MS = 30 * MINUTE;
 export function drawExam(
   id: string,
   pool: readonly QuizQuestion[],
-  now: number,
+  now: Moment,
   random: () => number,
 ): Exam {
   const questions = pool
@@ -16,16 +18,22 @@ export function drawExam(
     .sort((a, b) => a.lot - b.lot)
     .slice(0, EXAM_QUESTIONS)
     .map(({ question }) => ({ ...question, chosen: null }));
-  return { id, questions, deadline: toIso(now + EXAM_MS) };
+  return { id, questions, deadline: toIso(now.wall + EXAM_MS), checked: now };
 }
 
-export const examTimeLeft = (exam: Exam, now: number) =>
-  clamp(Date.parse(exam.deadline) - now, 0, EXAM_MS);
+/** A clock that was set back takes the deadline with it, so the countdown never grows. */
+export function checkDeadline(exam: Exam, now: Moment): Exam {
+  const { setBackMs } = spanBetween(exam.checked, now);
+  return { ...exam, deadline: toIso(Date.parse(exam.deadline) - setBackMs), checked: now };
+}
+
+export const examTimeLeft = (exam: Exam, now: Moment) =>
+  Math.max(0, Date.parse(checkDeadline(exam, now).deadline) - now.wall);
 
 export const unanswered = (questions: Exam['questions']) =>
   questions.filter(({ chosen }) => chosen === null).length;
 
-export function markExam(exam: Exam, now: number): QuizAttempt {
+export function markExam(exam: Exam, now: Moment): QuizAttempt {
   const missed = exam.questions.filter(({ chosen, correctIndex }) => chosen !== correctIndex);
   return {
     id: exam.id,
@@ -35,6 +43,6 @@ export function markExam(exam: Exam, now: number): QuizAttempt {
     total: exam.questions.length,
     durationMs: EXAM_MS - examTimeLeft(exam, now),
     missed,
-    createdAt: toIso(Math.min(now, Date.parse(exam.deadline))),
+    createdAt: toIso(Math.min(now.wall, Date.parse(exam.deadline))),
   };
 }

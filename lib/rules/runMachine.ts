@@ -5,7 +5,8 @@ import type { Moment, Run, RunStep, TimelineEntry } from '@/lib/schemas/run';
 import { MINUTE, toIso } from './arithmetic';
 import { counted, formatDuration, formatZoned } from './format';
 import { stepStatus, tallySteps } from './runSteps';
-import { bank, CLOCK_TOLERANCE, openSpan } from './runTime';
+import { bank, CLOCK_TOLERANCE } from './runTime';
+import { spanBetween } from './span';
 
 export type StepAction = { stepId: string } & (
   | { type: 'tick' | 'untick' | 'restore' }
@@ -225,7 +226,7 @@ function record(before: Run, [change, ...events]: Transition): Outcome {
 
 /** The whole life of a run. An action that does not apply changes nothing but the banked time. */
 export function advanceRun(run: Run, action: RunAction, now: Moment): Outcome {
-  const { setBackMs } = openSpan(run, now);
+  const { setBackMs } = spanBetween(run.banked, now);
   const text = `Device clock set back by about ${formatDuration(setBackMs)}. The timer kept its count.`;
   const noticed = record(
     bank(run, now),

@@ -30,3 +30,11 @@ export function openStepsByUrgency(run: Run) {
     .filter(({ id }) => stepStatus(run, id) === 'open')
     .sort((a, b) => Number(b.first) - Number(a.first));
 }
+
+/** A step's note for the record, which says so if longer text was typed and left out. */
+export function recordedNote(run: Run, stepId: string) {
+  const leftOut =
+    run.overlongNotes[stepId] &&
+    '[Text over the length limit is left out. Shorten it on the step.]';
+  return [run.notes[stepId]?.trim(), leftOut].filter(Boolean).join('\n');
+}

@@ -1,29 +1,19 @@
 import type { Phase } from '@/constants/vocabulary';
 import type { Moment, Run } from '@/lib/schemas/run';
 import { MINUTE, SECOND, toIso } from './arithmetic';
+import { spanBetween } from './span';
 
 /** Smaller differences between the two clocks are routine synchronization. */
 export const CLOCK_TOLERANCE = 10 * SECOND;
 
-/**
- * The time since the run was last banked. The wall clock counts sleep and time with the app
- * closed, but can be set back; the steady clock cannot, but stops in sleep. The larger is right.
- */
-export function openSpan({ banked }: Run, now: Moment) {
-  const wall = now.wall - banked.wall;
-  const steady = now.launch === banked.launch ? now.uptime - banked.uptime : 0;
-  const ms = Math.max(wall, steady, 0);
-  return { ms, setBackMs: ms - wall, disagreementMs: Math.abs(wall - steady) };
-}
-
 export function needsBanking(run: Run, now: Moment) {
-  const { ms, disagreementMs } = openSpan(run, now);
+  const { ms, disagreementMs } = spanBetween(run.banked, now);
   return ms >= MINUTE || disagreementMs >= CLOCK_TOLERANCE;
 }
 
 /** The run with its open span added to its totals. */
 export function bank(run: Run, now: Moment): Run {
-  const { ms } = openSpan(run, now);
+  const { ms } = spanBetween(run.banked, now);
   const aged = { ...run, banked: now, ageMs: run.ageMs + ms };
   if (run.state !== 'running') return aged;
   return {

@@ -6,7 +6,7 @@ const instant = z.iso.datetime();
 const ms = z.int().min(0);
 
 /** One reading of both clocks. `uptime` is steady, and comparable within one `launch` only. */
-const momentSchema = z.object({ wall: z.int(), uptime: z.int(), launch: z.string() });
+export const momentSchema = z.object({ wall: z.int(), uptime: z.int(), launch: z.string() });
 
 const stepSchema = z.object({
   id: z.string(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { momentSchema } from './run';
 
 const instant = z.iso.datetime();
 
@@ -24,6 +25,8 @@ export const examSchema = z.object({
   id: z.string(),
   questions: z.array(askedSchema).min(1),
   deadline: instant,
+  /** When the deadline was last checked against the clock. */
+  checked: momentSchema,
 });
 
 export const attemptSchema = z.object({

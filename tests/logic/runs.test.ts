@@ -211,6 +211,9 @@ describe('the record', () => {
       'Short',
       700,
     ]);
+    expect(renderText(await exported(clock('03:02')))).toMatch(
+      /Note: Short\s+\[Text over the length limit/,
+    );
     expect((await note('x'.repeat(500), '03:03')).overlongNotes).toEqual({});
   });
 

@@ -14,7 +14,7 @@ import {
   startExam,
   submitExam,
 } from '@/lib/commands/study';
-import { drawExam } from '@/lib/rules/exam';
+import { drawExam, examTimeLeft } from '@/lib/rules/exam';
 import { dueDeck, gradeCard } from '@/lib/rules/flashcards';
 import { isPass } from '@/lib/rules/progress';
 import { offsetOf, placeAt } from '@/lib/rules/reading';
@@ -99,7 +99,7 @@ describe('quizzes and exams', () => {
 
   test('an exam has 30 distinct questions, which differ between draws', () => {
     const draw = (seed) =>
-      drawExam('e', quizQuestions, 0, seededRandom(seed)).questions.map(({ id }) => id);
+      drawExam('e', quizQuestions, at(0), seededRandom(seed)).questions.map(({ id }) => id);
     expect(new Set(draw(1)).size).toBe(30);
     expect(draw(1)).not.toEqual(draw(2));
   });
@@ -114,6 +114,16 @@ describe('quizzes and exams', () => {
     const attempts = await repository.list('attempts');
     expect(attempts).toMatchObject([{ correct: 5, total: 30, durationMs: 30 * MIN }]);
     expect(attempts[0].missed.filter(({ chosen }) => chosen === null)).toHaveLength(25);
+  });
+
+  test('a clock set back gives an exam no more time', async () => {
+    const moment = (wall, uptime) => ({ wall: wall * MIN, uptime: uptime * MIN, launch: 'same' });
+    const left = async (now) => examTimeLeft(await repository.latest('exams'), now) / MIN;
+    await run(startExam, undefined, moment(100, 0));
+    expect(await left(moment(50, 10))).toBe(20);
+    await answerRight(1, moment(50, 10));
+    await run(submitExam, 'if overdue', at(0));
+    expect(await left(at(5 * MIN))).toBe(15);
   });
 
   test.each([

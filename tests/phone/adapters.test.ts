@@ -35,13 +35,13 @@ beforeEach(() => {
 
 describe('exports', () => {
   test.each([
-    ['ios', { top: 40, right: 40, bottom: 40, left: 40 }, 0],
-    ['android', undefined, 40],
-  ])('on %s, page margins are given one way only', async (os, margins, css) => {
+    ['ios', { top: 40, right: 40, bottom: 40, left: 40 }, expect.not.stringContaining('@page')],
+    ['android', undefined, expect.stringContaining('margin: 40pt')],
+  ])('on %s, page margins are given one way only', async (os, margins, html) => {
     jest.replaceProperty(Platform, 'OS', os);
     await exportPdf(doc());
     expect(printToFileAsync).toHaveBeenCalledWith({
-      html: expect.stringContaining(`margin: ${css}pt`),
+      html,
       width: 595,
       height: 842,
       margins,

@@ -15,10 +15,11 @@ import { clock } from '@/lib/services/clock';
 import { files } from './fileSystem';
 import { freshRepository, printsToCache, renderTools, SLOW } from './support';
 
+const TOUCH = { nativeEvent: {} };
 const pause = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
 
 async function press(testId) {
-  fireEvent.press(await screen.findByTestId(testId, {}, SLOW), { nativeEvent: {} });
+  fireEvent.press(await screen.findByTestId(testId, {}, SLOW), TOUCH);
   await pause(50);
 }
 
@@ -124,7 +125,7 @@ describe('a run on a phone', () => {
     await expectAwake(false);
     await press('run-resume');
     await expectAwake(true);
-    fireEvent.press(screen.getByText('Timeline'));
+    fireEvent.press(screen.getByText('Timeline'), TOUCH);
     await expectAwake(false);
   });
 });
@@ -143,7 +144,7 @@ test('a rendering error shows its cause, and the user can go on', () => {
   );
   expect(screen.getByText(/bad layout/)).toBeTruthy();
   broken = false;
-  fireEvent.press(screen.getByText('Try again'));
+  fireEvent.press(screen.getByText('Try again'), TOUCH);
   expect(screen.getByText('Recovered')).toBeTruthy();
   logged.mockRestore();
 });
