@@ -17,6 +17,8 @@ module.exports = {
     {
       ...shared,
       displayName: 'logic',
+      // Globals are slow to reach in Jest's sandbox, which the model-based test feels.
+      sandboxInjectedGlobals: ['Object', 'Array', 'Math', 'Number', 'Date', 'JSON', 'Promise'],
       testMatch: ['<rootDir>/tests/logic/**/*.test.ts'],
       transform: {
         '\\.ts$': [
@@ -37,7 +39,11 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/tests/phone/**/*.test.{ts,tsx}'],
-      // The bottom sheet's worklets need Babel, as they get it from Metro.
+      // The bottom sheet's worklets are built from its source, as Metro builds them.
+      moduleNameMapper: {
+        ...shared.moduleNameMapper,
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', '(?!(@gorhom|'),
       ),

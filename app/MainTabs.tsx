@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { usePalette } from '@/components/ui/appearance';
+import { RenderGuard } from '@/components/ui/TroublePage';
 import { PRODUCT_NAME } from '@/constants/vocabulary';
 import { recordVisit } from '@/lib/hooks/lifecycle';
 import { queryClient } from '@/lib/hooks/queryClient';
@@ -44,6 +45,7 @@ export function MainTabs({ fromNotice }: { fromNotice: boolean }) {
     >
       <Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <RenderGuard level="tab">{children}</RenderGuard>}
         tabBar={(props) => <MainTabBar {...props} />}
       >
         <Screen name="Dashboard" component={DashboardScreen} />

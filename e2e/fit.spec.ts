@@ -18,9 +18,11 @@ function misfits() {
     const cut =
       element.scrollWidth > element.clientWidth + 1 ||
       element.scrollHeight > element.clientHeight + 4;
-    // The banner shortens the title of a run, which a tap shows whole.
+    // The banner and a narrow header shorten a run's title, which its summary shows whole.
     const mayShorten =
-      element.closest('[data-testid=run-banner]') || element.matches('input, textarea');
+      element.closest('[data-testid=run-banner]') ||
+      (element.matches('h1') && innerHeight < 500) ||
+      element.matches('input, textarea');
     if ((cut && !mayShorten) || ((left < 0 || right > innerWidth + 1) && !inStrip(element)))
       found.push(`Clipped: ${element.textContent}`);
   }

@@ -5,7 +5,12 @@ import { EmptyState } from './messages';
 import { PageFrame } from './PageFrame';
 import { ScrollBody } from './ScrollBody';
 
-type Props = { level: 'inner' | 'standalone'; title: string; hint: string; onRetry: () => void };
+type Props = {
+  level: 'inner' | 'tab' | 'standalone';
+  title: string;
+  hint: string;
+  onRetry: () => void;
+};
 
 export function TroublePage({ level, title, hint, onRetry }: Props) {
   return (

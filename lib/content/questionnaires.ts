@@ -39,6 +39,6 @@ export const questionnaires: Record<Tool, Prompt[]> = {
     weight,
     group: capitalized(group),
     options: [check, check],
-    advise: () => check,
+    advise: () => `Test: ${check}`,
   })),
 };
