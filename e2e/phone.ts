@@ -15,7 +15,7 @@ function installFullDisk() {
 }
 
 /** One device: a browser profile that outlives restarts, watched for requests and errors. */
-export class Phone {
+class Phone {
   context: BrowserContext;
   page: Page;
   readonly faults: string[] = [];

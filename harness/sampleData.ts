@@ -23,7 +23,7 @@ import type { RunAction } from '@/lib/rules/runMachine';
 import { seededRandom } from './random';
 import { disk } from './standIns/expoSqlite';
 
-export type Amounts = {
+type Amounts = {
   assessments: number;
   reports: number;
   runs: number;

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { sampleDatabase } from './sampleData';
 
 type Ids = Awaited<ReturnType<typeof sampleDatabase>>['ids'];
-export type Stop = { name: string; path: string; then?: (page: Page) => Promise<unknown> };
+type Stop = { name: string; path: string; then?: (page: Page) => Promise<unknown> };
 
 const tap = (testId: string | RegExp) => (page: Page) => page.getByTestId(testId).first().click();
 const press = (name: string | RegExp) => (page: Page) =>

@@ -2,7 +2,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { typeScale, type Palette } from '@/constants/tokens';
 import { useAppearance } from './appearance';
 
-export type TextKind = keyof typeof typeScale;
+type TextKind = keyof typeof typeScale;
 export type Tone = keyof Palette;
 
 export function useTextStyle(kind: TextKind, tone: Tone = 'ink') {

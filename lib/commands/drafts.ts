@@ -3,7 +3,7 @@ import type { Command } from './command';
 
 export const blankDraft = (id: string, owner = ''): Draft => ({ id, owner, answers: {}, text: {} });
 
-export const isBlank = ({ answers, text }: Draft) =>
+const isBlank = ({ answers, text }: Draft) =>
   !Object.keys(answers).length && !Object.values(text).some(Boolean);
 
 export const keepDraft: Command<Draft> = (db, draft) =>

@@ -24,7 +24,7 @@ async function takeOver(db: Writer, outcome: Outcome, pauseOther: boolean, now: 
   return store(db, outcome);
 }
 
-export type StartRun = { runbook: Runbook; pauseOther?: boolean };
+type StartRun = { runbook: Runbook; pauseOther?: boolean };
 
 export const startRun: Command<StartRun, RunReply> = async (db, input, now) => {
   const running = await db.latest('runs', 'running');
@@ -34,7 +34,7 @@ export const startRun: Command<StartRun, RunReply> = async (db, input, now) => {
   return takeOver(db, createRun(newId(), input.runbook, now), !!input.pauseOther, now);
 };
 
-export type ActOnRun = { runId: string; action: RunAction; pauseOther?: boolean };
+type ActOnRun = { runId: string; action: RunAction; pauseOther?: boolean };
 
 export const actOnRun: Command<ActOnRun, RunReply> = async (db, input, now) => {
   const run = await db.get('runs', input.runId);

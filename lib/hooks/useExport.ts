@@ -3,7 +3,7 @@ import type { Doc } from '@/lib/documents/model';
 import { exportPdf, exportText } from '@/lib/services/exporter';
 import { toast } from '@/lib/services/toast';
 
-export type ExportFormat = 'pdf' | 'text';
+type ExportFormat = 'pdf' | 'text';
 
 /** Gives the document to export, or null if it has already shown why there is none. */
 export type DocSource = () => Promise<Doc | null>;

@@ -4,8 +4,8 @@ import type { Exam, QuizAttempt } from '@/lib/schemas/study';
 import { MINUTE, toIso } from './arithmetic';
 import { spanBetween } from './span';
 
-export const EXAM_QUESTIONS = 30;
-export const EXAM_MS = 30 * MINUTE;
+const EXAM_QUESTIONS = 30;
+const EXAM_MS = 30 * MINUTE;
 
 export function drawExam(
   id: string,

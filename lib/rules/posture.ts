@@ -35,7 +35,7 @@ export const postureScore = (parts: readonly PosturePart[]) =>
 
 export const toolsOf = (parts: readonly PosturePart[]) => parts.map((part) => part.assessment.tool);
 
-export const missingTools = (parts: readonly PosturePart[]) =>
+const missingTools = (parts: readonly PosturePart[]) =>
   TOOLS.filter((tool) => !toolsOf(parts).includes(tool));
 
 /** Whether a snapshot was made from exactly these results. */

@@ -4,7 +4,7 @@ import { capitalized, formatDuration } from './format';
 import { describeTally } from './runSteps';
 import { detectionToEndOf, runTotals } from './runTime';
 
-export type Fact = [label: string, value: string];
+type Fact = [label: string, value: string];
 
 /** The figures of a run, the same on its summary and in its export. */
 export function runFacts(run: Run, now: Moment, showInstant: (at: string) => string): Fact[] {

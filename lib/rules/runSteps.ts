@@ -1,7 +1,7 @@
 import { PHASES, type Phase } from '@/constants/vocabulary';
 import type { Run, RunStep } from '@/lib/schemas/run';
 
-export type StepStatus = 'done' | 'skipped' | 'open';
+type StepStatus = 'done' | 'skipped' | 'open';
 
 export function stepStatus(run: Run, stepId: string): StepStatus {
   if (run.checked.includes(stepId)) return 'done';

@@ -5,7 +5,7 @@ import { clamp, divideRounded, meanOfFractions, sum } from './arithmetic';
 export type Weighted = { id: string; group: string; weight: number };
 export type Result = Pick<Assessment, 'score' | 'level'>;
 
-export const HIGH_EXPOSURE = EXPOSURES.length - 1;
+const HIGH_EXPOSURE = EXPOSURES.length - 1;
 export const TOP_ANSWER = 4;
 export const TOP_LEVEL = 5;
 

@@ -3,7 +3,7 @@ export type Streak = { lastActiveDate: string | null; streak: number; bestStreak
 const DAY = 86_400_000;
 
 /** The local calendar date, as `YYYY-MM-DD`. */
-export function localDate(at: number) {
+function localDate(at: number) {
   const date = new Date(at);
   const utcMidnight = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
   return new Date(utcMidnight).toISOString().slice(0, 10);

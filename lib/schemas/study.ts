@@ -74,5 +74,4 @@ export type Exam = z.infer<typeof examSchema>;
 export type QuizAttempt = z.infer<typeof attemptSchema>;
 export type FlashcardState = z.infer<typeof flashcardStateSchema>;
 export type Place = z.infer<typeof placeSchema>;
-export type ReadingState = z.infer<typeof readingStateSchema>;
 export type Bookmark = z.infer<typeof bookmarkSchema>;

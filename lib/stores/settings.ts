@@ -5,7 +5,7 @@ import type { Streak } from '@/lib/rules/streak';
 import { createQueue } from '@/lib/services/queue';
 import { toast } from '@/lib/services/toast';
 
-export type Settings = Streak & { textScale: number; tipsOn: boolean; disclaimerAccepted: boolean };
+type Settings = Streak & { textScale: number; tipsOn: boolean; disclaimerAccepted: boolean };
 
 const KEY = 'settings';
 /** Where unreadable settings are kept once new ones replace them. */
