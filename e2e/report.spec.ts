@@ -62,7 +62,7 @@ test('the PDF has a one-page summary at its fullest, then every answer whole, an
 
   const pages = pdfPages(pdf);
   expect(pages[0]).toMatch(/POSTURE SCORE.*made of.*Rated High.*Trend.*Next steps/);
-  expect(pages[1]).toMatch(/^Scorecard: Risk 100, Severe/);
+  expect(pages[1]).toMatch(/^2 of \d+ Scorecard: Risk 100, Severe/);
   expect(pages.at(-1)).toContain('model-labelled');
   for (const page of pages) expect(page.length).toBeGreaterThan(200);
   const letters = (text) => text.replace(/\W/g, '');
