@@ -1,13 +1,12 @@
 import { Fragment, useState } from 'react';
 import { ChecklistCard } from '@/components/checklist/ChecklistCard';
-import { FilterPills } from '@/components/forms/choices';
+import { CategoryFilter } from '@/components/forms/CategoryFilter';
 import { CompletionMeter } from '@/components/ui/indicators';
 import { PageFrame } from '@/components/ui/PageFrame';
 import { SectionTitle } from '@/components/ui/panels';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { HARDENING_PHASES } from '@/constants/vocabulary';
 import checklist from '@/content/checklist.json';
-import { categoryChoices } from '@/lib/content/categories';
 import { useChecklistStates, useTickChecklistItem } from '@/lib/hooks/useChecklist';
 
 export function ChecklistScreen() {
@@ -20,15 +19,7 @@ export function ChecklistScreen() {
     <PageFrame
       title="Checklist"
       source={source}
-      pinned={
-        <FilterPills
-          label="Category"
-          all="All categories"
-          choices={categoryChoices}
-          value={category}
-          onChange={setCategory}
-        />
-      }
+      pinned={<CategoryFilter value={category} onChange={setCategory} />}
     >
       <ScrollBody>
         {HARDENING_PHASES.map((name, index) => {

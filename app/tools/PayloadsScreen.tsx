@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { CategoryFilter } from '@/components/forms/CategoryFilter';
 import { FilterPills } from '@/components/forms/choices';
 import { SearchField } from '@/components/forms/SearchField';
 import { AuthorizedUse, PayloadSheet } from '@/components/payloads/PayloadSheet';
@@ -9,7 +10,7 @@ import { EmptyState } from '@/components/ui/messages';
 import { PageFrame } from '@/components/ui/PageFrame';
 import { LinkPanel } from '@/components/ui/panels';
 import { SEVERITIES } from '@/constants/vocabulary';
-import { categoryChoices, categoryName } from '@/lib/content/categories';
+import { categoryName } from '@/lib/content/categories';
 import { payloads } from '@/lib/content/payloads';
 import { createSearch } from '@/lib/rules/search';
 import type { Payload } from '@/lib/schemas/content';
@@ -41,13 +42,7 @@ export function PayloadsScreen() {
         header={
           <Stack gap="none">
             <SearchField label="Search payloads" value={query} onChangeText={setQuery} />
-            <FilterPills
-              label="Category"
-              all="All categories"
-              choices={categoryChoices}
-              value={category}
-              onChange={setCategory}
-            />
+            <CategoryFilter value={category} onChange={setCategory} />
             <FilterPills
               label="Severity"
               all="All severities"

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { CheckRow } from '@/components/forms/choices';
 import { NoteField } from '@/components/forms/NoteField';
@@ -6,10 +6,10 @@ import { TextButton } from '@/components/ui/buttons';
 import { layout, Row } from '@/components/ui/layout';
 import { Panel } from '@/components/ui/panels';
 import { Txt } from '@/components/ui/Txt';
-import { LIMITS } from '@/constants/limits';
 import type { ChecklistChange } from '@/lib/commands/checklist';
 import { categoryName } from '@/lib/content/categories';
 import { useChecklistNote } from '@/lib/hooks/useChecklist';
+import { useNote } from '@/lib/hooks/useNote';
 import type { ChecklistItem } from '@/lib/schemas/content';
 import type { ChecklistState } from '@/lib/schemas/study';
 
@@ -20,10 +20,12 @@ type Props = {
 };
 
 export const ChecklistCard = memo(function ChecklistCard({ item, state, onTick }: Props) {
-  const [note, setNote] = useState(state?.overlongNote ?? state?.note ?? '');
-  const [open, setOpen] = useState(!!state?.overlongNote);
-  const { save, retry } = useChecklistNote();
   const itemId = item.id;
+  const stored = state?.overlongNote ?? state?.note ?? '';
+  const { field, expanded, toggle } = useNote(stored, useChecklistNote(), (note) => ({
+    itemId,
+    note,
+  }));
   return (
     <Panel gap="xs" style={styles.card}>
       <CheckRow
@@ -31,28 +33,20 @@ export const ChecklistCard = memo(function ChecklistCard({ item, state, onTick }
         checked={!!state?.done}
         onPress={() => onTick({ itemId, done: !state?.done })}
       />
-      {open || retry || note.length > LIMITS.note ? (
-        <NoteField
-          about={item.text}
-          value={note}
-          retry={retry}
-          onChangeText={(text) => {
-            setNote(text);
-            save({ itemId, note: text });
-          }}
-        />
+      {expanded ? (
+        <NoteField about={item.text} {...field} />
       ) : (
-        !!note && <Txt>{note}</Txt>
+        !!field.value && <Txt>{field.value}</Txt>
       )}
       <Row>
         <Txt kind="caption" style={layout.grow}>
           {categoryName(item.categoryId)}
         </Txt>
         <TextButton
-          icon={open ? 'expand-less' : 'edit'}
+          icon={expanded ? 'expand-less' : 'edit'}
           label="Note"
-          aria-expanded={open}
-          onPress={() => setOpen(!open)}
+          aria-expanded={expanded}
+          onPress={toggle}
         />
       </Row>
     </Panel>

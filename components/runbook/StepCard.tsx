@@ -6,8 +6,8 @@ import { TextButton } from '@/components/ui/buttons';
 import { layout, Row, Stack } from '@/components/ui/layout';
 import { Panel } from '@/components/ui/panels';
 import { Txt } from '@/components/ui/Txt';
-import { LIMITS } from '@/constants/limits';
 import { space } from '@/constants/tokens';
+import { useNote } from '@/lib/hooks/useNote';
 import { useAutosaveOnRun } from '@/lib/hooks/useRuns';
 import { formatInstant } from '@/lib/rules/format';
 import type { RunAction } from '@/lib/rules/runMachine';
@@ -28,14 +28,13 @@ type Props = {
 
 export const StepCard = memo(function StepCard(props: Props) {
   const { runId, step, tickedAt, skipReason, storedNote, finished, act } = props;
-  const [note, setNote] = useState(storedNote);
-  const [open, setOpen] = useState(storedNote.length > LIMITS.note);
   const [skipping, setSkipping] = useState(false);
-  const { save, retry } = useAutosaveOnRun();
   const stepId = step.id;
+  const { field, expanded, toggle } = useNote(storedNote, useAutosaveOnRun(), (text) => ({
+    runId,
+    action: { type: 'note' as const, stepId, text },
+  }));
   const skipped = skipReason !== undefined;
-  // A note that is not in the record must not look as if it were.
-  const expanded = open || !!retry || note.length > LIMITS.note;
   const pending = !tickedAt && !skipped;
 
   return (
@@ -53,7 +52,7 @@ export const StepCard = memo(function StepCard(props: Props) {
         {skipped && <Txt kind="caption">{`Skipped: ${skipReason}`}</Txt>}
       </CheckRow>
 
-      {!expanded && !!note && <Txt numberOfLines={3}>{note}</Txt>}
+      {!expanded && !!field.value && <Txt numberOfLines={3}>{field.value}</Txt>}
 
       <Row wrap gap="none" style={layout.between}>
         <TextButton
@@ -61,7 +60,7 @@ export const StepCard = memo(function StepCard(props: Props) {
           icon={expanded ? 'expand-less' : 'expand-more'}
           label={step.how ? 'Details and note' : 'Note'}
           aria-expanded={expanded}
-          onPress={() => setOpen(!open)}
+          onPress={toggle}
         />
         {!finished && pending && (
           <TextButton icon="redo" tone="muted" label="Skip" onPress={() => setSkipping(true)} />
@@ -77,16 +76,7 @@ export const StepCard = memo(function StepCard(props: Props) {
       {expanded && (
         <Stack gap="md" style={styles.details}>
           <StepGuidance step={step} />
-          <NoteField
-            testID={`step-note-${stepId}`}
-            about={step.text}
-            value={note}
-            retry={retry}
-            onChangeText={(text) => {
-              setNote(text);
-              save({ runId, action: { type: 'note', stepId, text } });
-            }}
-          />
+          <NoteField testID={`step-note-${stepId}`} about={step.text} {...field} />
         </Stack>
       )}
 

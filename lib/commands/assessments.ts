@@ -13,8 +13,10 @@ export const assessmentDraftId = (tool: Tool, editOf: string | null) =>
 
 export async function latestResults(db: Reader) {
   const results: Assessment[] = [];
-  for (const tool of TOOLS)
-    results.push(...(await db.list('assessments', { scope: tool, limit: 1 })));
+  for (const tool of TOOLS) {
+    const result = await db.latest('assessments', tool);
+    if (result) results.push(result);
+  }
   return results;
 }
 

@@ -2,5 +2,3 @@ import categories from '@/content/categories.json';
 
 export const categoryName = (id: string) =>
   categories.find((category) => category.id === id)?.name ?? id;
-
-export const categoryChoices = categories.map(({ id, name }) => ({ value: id, label: name }));

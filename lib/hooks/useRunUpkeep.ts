@@ -10,7 +10,7 @@ import { commit, reportFailure } from './commit';
 
 const bankNow = () => commit(bankRunningRun, undefined).catch(reportFailure);
 
-/** Banks the running run each minute, when the clock jumps, and on leaving or regaining the front. */
+/** Banks the running run each minute, when the clock jumps, and on leaving the front. */
 export function useRunBanking(running: Run | null | undefined) {
   useEffect(() => {
     if (!running) return;
@@ -22,7 +22,10 @@ export function useRunBanking(running: Run | null | undefined) {
       notBefore = now.uptime + MINUTE;
       bankNow();
     }, SECOND);
-    const appState = AppState.addEventListener('change', bankNow);
+    const appState = AppState.addEventListener('change', (state) => {
+      // On the return, `recordVisit` banks it.
+      if (state !== 'active') bankNow();
+    });
     return () => {
       clearInterval(timer);
       appState.remove();

@@ -1,0 +1,10 @@
+import categories from '@/content/categories.json';
+import { FilterPills } from './choices';
+
+const choices = categories.map(({ id, name }) => ({ value: id, label: name }));
+
+type Props = { value: string | null; onChange: (categoryId: string | null) => void };
+
+export function CategoryFilter(props: Props) {
+  return <FilterPills label="Category" all="All categories" choices={choices} {...props} />;
+}
