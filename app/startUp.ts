@@ -5,7 +5,6 @@ import { loadAsync } from 'expo-font';
 import { create } from 'zustand';
 import iconFont from '@/assets/icons.ttf';
 import { faces } from '@/constants/tokens';
-import { recoverStorage } from '@/lib/db/recovery';
 import { openStorage } from '@/lib/hooks/lifecycle';
 import { loadSettings } from '@/lib/stores/settings';
 
@@ -22,11 +21,7 @@ export async function startUp() {
     [faces.bold]: Poppins_700Bold,
     [faces.icons]: iconFont,
   });
-  openStorage().catch((error: unknown) => {
-    useStartUp.setState({ failure: { error } });
-    // The failure screen already names the cause.
-    recoverStorage().catch(() => undefined);
-  });
+  openStorage().catch((error: unknown) => useStartUp.setState({ failure: { error } }));
   await Promise.allSettled([fonts, loadSettings()]);
   useStartUp.setState({ ready: true });
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import checklist from '@/content/checklist.json';
 import payloads from '@/content/payloads.json';
 import { storedFiles } from '@/harness/browser';
+import { askToErase } from './flows';
 import { expect, ODD_TEXT, test, winter } from './phone';
 
 test('check 1: every path shows the notice, and then the Dashboard starts empty', async ({
@@ -129,8 +130,7 @@ test('after an erase, the same launch shows nothing old and saves again', async 
   await phone.open('/');
   await phone.id('last-posture').waitFor();
   await phone.tab('Settings');
-  await phone.tap('erase');
-  await phone.id('erase-input').fill('ERASE');
+  await askToErase(phone);
   await phone.tap('confirm');
   await phone.tap('accept-notice');
   await phone.press(/Run your first assessment/);

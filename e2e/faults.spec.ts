@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { storedFiles } from '@/harness/browser';
+import { enterApp, storedFiles } from '@/harness/browser';
 import { seededRandom } from '@/harness/random';
 import { sampleDatabase } from '@/harness/sampleData';
 import { databaseFrom } from '@/harness/standIns/expoSqlite';
 import { runbooks } from '@/lib/content/runbooks';
-import { pickFactors, startRun } from './flows';
+import { askToErase, pickFactors, startRun } from './flows';
 import { expect, test } from './phone';
 
 const FIXTURE = readFileSync('tests/fixtures/format-1.db');
@@ -128,8 +128,7 @@ for (const [name, prepare] of Object.entries(FLOWS)) {
 test('a failed erase says so, and keeps everything', async ({ phone }) => {
   await phone.start({}, FIXTURE);
   await phone.open('/settings');
-  await phone.tap('erase');
-  await phone.id('erase-input').fill('ERASE');
+  await askToErase(phone);
   await phone.fillDisk(true);
   await phone.tap('confirm');
   await expect(phone.text('Could not erase')).toBeVisible();
@@ -175,19 +174,31 @@ for (const [kind, make, message] of [
   });
 }
 
-test('a first launch that was cut short while making its files recovers', async ({ phone }) => {
-  await phone.launch();
-  await phone.open('/metadata.json');
-  await phone.page.evaluate(async () => {
-    const root = await navigator.storage.getDirectory();
-    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
-    await pool.getFileHandle('only-one', { create: true });
+for (const made of [1, 2, 5]) {
+  test(`a first launch cut short after ${made} of its 6 files goes on with no reload`, async ({
+    phone,
+  }) => {
+    await phone.launch();
+    await phone.open('/metadata.json');
+    await phone.page.evaluate(async (count) => {
+      const root = await navigator.storage.getDirectory();
+      const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+      for (let file = 0; file < count; file += 1)
+        await pool.getFileHandle(`made-${file}`, { create: true });
+    }, made);
+    let loads = 0;
+    phone.page.on('load', () => (loads += 1));
+
+    await enterApp(phone.page, phone.origin);
+    await phone.tab('Settings');
+    await askToErase(phone);
+    await phone.tap('confirm');
+    await phone.tap('accept-notice');
+    await expect(phone.id('progress')).toBeVisible();
+    expect(loads).toBe(1);
+    expect(await storedFiles(phone.page, phone.origin)).toHaveLength(6);
   });
-  await phone.open('/');
-  await phone.page.waitForEvent('load');
-  await phone.tap('accept-notice');
-  await expect(phone.id('progress')).toBeVisible();
-});
+}
 
 test('a second tab says so, and works once the first is closed', async ({ phone }) => {
   await phone.start();
@@ -282,8 +293,7 @@ test.describe('54 kills at random moments', () => {
     for (let kill = 0; kill < KILLS; kill += 1) {
       await storedFiles(phone.page, phone.origin, FIXTURE);
       await phone.restart('/settings');
-      await phone.tap('erase');
-      await phone.id('erase-input').fill('ERASE');
+      await askToErase(phone);
       await phone.id('run-banner').waitFor();
       let acknowledged = false;
       await killDuring(phone, random, 200, async ({ page }) => {

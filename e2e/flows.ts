@@ -48,6 +48,11 @@ export async function tick(phone, { id, phase }) {
   await expect(phone.id(`step-check-${id}`)).toBeChecked();
 }
 
+export async function askToErase(phone) {
+  await phone.tap('erase');
+  await phone.id('erase-input').fill('ERASE');
+}
+
 export async function seconds(locator) {
   const [h, m, s] = (await locator.textContent()).split(':').map(Number);
   return 3600 * h + 60 * m + s;

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { Driver, Selection, StoredRow } from './driver';
+import { completeFilePool } from './filePool';
 import { migrate } from './migrations';
 
 export const DATABASE_FILE = 'toolkit.db';
@@ -13,6 +14,8 @@ function filter({ id, scope }: Selection): [sql: string, ...values: string[]] {
 }
 
 export async function openSqliteDriver(): Promise<Driver> {
+  // A first launch has no pool yet. Any other fault stops the opening too, which names it.
+  await completeFilePool().catch(() => undefined);
   const db = await openDatabaseAsync(DATABASE_FILE);
   // No WAL: with the default journal, this overwrites deleted text at once.
   await db.execAsync('PRAGMA secure_delete = ON');

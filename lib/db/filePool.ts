@@ -1,0 +1,2 @@
+/** Only a browser keeps the database in a pool of files. A phone needs nothing. */
+export async function completeFilePool() {}
