@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, size, space } from '@/constants/tokens';
+import { useReducedMotion } from '@/lib/hooks/useReducedMotion';
 import { themed } from './appearance';
 import { Glyph } from './Glyph';
 import { layout } from './layout';
@@ -25,9 +26,18 @@ const config: ToastConfig = {
   error: ({ text1, isVisible }) => <Message failed text={isVisible ? text1 : undefined} />,
 };
 
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 /** One at the root, and one in each modal, which would cover the root's. */
 export function ToastHost() {
-  return <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + space.xs} />;
+  return (
+    <Toast
+      config={config}
+      swipeable={false}
+      animationConfig={useReducedMotion() ? AT_ONCE : undefined}
+      topOffset={useSafeAreaInsets().top + space.xs}
+    />
+  );
 }
 
 const useStyles = themed((palette) => ({
