@@ -1,128 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { enterApp, storedFiles } from '@/harness/browser';
 import { seededRandom } from '@/harness/random';
-import { sampleDatabase } from '@/harness/sampleData';
+import { FEW, sampleDatabase } from '@/harness/sampleData';
 import { databaseFrom } from '@/harness/standIns/expoSqlite';
 import { runbooks } from '@/lib/content/runbooks';
-import { askToErase, pickFactors, startRun } from './flows';
+import { askToErase, startRun } from './flows';
 import { expect, test } from './phone';
 
 const FIXTURE = readFileSync('tests/fixtures/format-1.db');
-const FEW = { assessments: 6, reports: 1, runs: 2, entries: 0 };
 
 async function altered(bytes, sql) {
   const db = await databaseFrom(bytes);
   db.exec(sql);
   return db.export();
-}
-
-/** Each flow gives the write to fail, what must stay on screen, and what shows that a retry worked. */
-const FLOWS = {
-  async 'saving an assessment'(phone) {
-    await phone.open('/tools/scorecard');
-    await phone.tap('save');
-    await phone.id('label-input').fill('Kept');
-    return {
-      write: () => phone.tap('confirm'),
-      kept: phone.id('label-input'),
-      done: phone.button(/Kept.*Latest/),
-    };
-  },
-  async 'generating a report'(phone) {
-    await phone.open('/tools/report');
-    return { write: () => phone.tap('generate'), done: phone.text('Snapshot saved') };
-  },
-  async 'saving an incident'(phone) {
-    await phone.open('/tools/severity');
-    await pickFactors(phone, [1, 1, 1, 1, 1, 1]);
-    await phone.tap('save');
-    await phone.id('title-input').fill('Kept');
-    return {
-      write: () => phone.tap('confirm'),
-      kept: phone.id('title-input'),
-      done: phone.text('Incident saved'),
-    };
-  },
-  async 'starting a second run'(phone) {
-    await phone.open('/tools/runbooks');
-    await phone.tap('runbook-start-poisoning');
-    await phone.id('confirm').waitFor();
-    return { write: () => phone.tap('confirm'), done: phone.id('run-timer') };
-  },
-  async pausing(phone, run) {
-    await phone.open(run);
-    return { write: () => phone.tap('run-pause'), done: phone.id('run-resume') };
-  },
-  async 'ticking a step'(phone, run) {
-    await phone.open(`${run}/review`);
-    return {
-      write: () => phone.page.getByRole('checkbox').first().click(),
-      done: phone.text('Running · Review'),
-    };
-  },
-  async 'typing a note'(phone, run) {
-    await phone.open(`${run}/detect`);
-    await phone.tap(/^step-open-/);
-    const kept = phone.id(/^step-note-/);
-    const retry = () => phone.press('Not saved. Try again');
-    return { write: () => kept.fill('Kept'), kept, retry, done: phone.text('Saves as you type') };
-  },
-  async 'adding to the timeline'(phone, run) {
-    await phone.open(`${run}/timeline`);
-    await phone.press('Add an entry');
-    await phone.field('What happened').fill('Kept');
-    return {
-      write: () => phone.tap('confirm'),
-      kept: phone.field('What happened'),
-      done: phone.page.getByRole('main').getByText('Kept'),
-    };
-  },
-  async 'ticking the checklist'(phone) {
-    await phone.open('/tools/checklist');
-    return {
-      write: () => phone.page.getByRole('checkbox').first().click(),
-      done: phone.text('11 of 12'),
-    };
-  },
-  async 'answering in an exam'(phone) {
-    await phone.open('/learn/exam');
-    await phone.tap('exam-start');
-    await phone.id('option-2').waitFor();
-    return {
-      write: () => phone.tap('option-2'),
-      done: phone.page.getByRole('radio', { checked: true }),
-    };
-  },
-  async 'grading a flashcard'(phone) {
-    await phone.open('/learn/flashcards');
-    await phone.tap('flashcard');
-    return { write: () => phone.press('Known'), done: phone.text(/^Question$/) };
-  },
-  async bookmarking(phone) {
-    await phone.open('/guide/supply-chain');
-    return {
-      write: () => phone.page.getByRole('checkbox').click(),
-      done: phone.page.getByRole('checkbox', { checked: true }),
-    };
-  },
-};
-
-for (const [name, prepare] of Object.entries(FLOWS)) {
-  test(`a full disk while ${name} shows a toast, keeps the input, and can be retried`, async ({
-    phone,
-  }) => {
-    const { bytes, ids } = await sampleDatabase(FEW);
-    await phone.start({}, bytes);
-    const { write, kept, retry = write, done } = await prepare(phone, `/tools/runs/${ids.running}`);
-    await phone.fillDisk(true);
-    await write();
-    await expect(phone.text('Could not save').first()).toBeVisible();
-    await expect(done).toHaveCount(0);
-    if (kept) await expect(kept).toHaveValue('Kept');
-    await phone.fillDisk(false);
-    await retry();
-    await expect(done).toHaveCount(1);
-  });
 }
 
 test('a failed erase says so, and keeps everything', async ({ phone }) => {
@@ -149,6 +39,19 @@ test('a corrupt row is reported, and the others are listed', async ({ phone }) =
   await phone.open('/tools/scorecard/history');
   await expect(phone.text('1 saved item could not be read')).toBeVisible();
   await expect(phone.button(/Support bot/)).toHaveText([/release 1.*Latest/]);
+});
+
+test('a corrupt draft is reported in its dialog, which still works', async ({ phone }) => {
+  const { bytes, ids } = await sampleDatabase(FEW);
+  const damage = `INSERT INTO drafts (id, scope, rank, data) VALUES ('${ids.running}/log', '${ids.running}', 0, '{"te')`;
+  await phone.start({}, await altered(bytes, damage));
+  await phone.open(`/tools/runs/${ids.running}/timeline`);
+  await phone.press('Add an entry');
+  await expect(phone.page.getByRole('dialog')).toContainText('1 saved item could not be read');
+  await phone.field('What happened').fill('Typed anew');
+  await phone.tap('confirm');
+  await expect(phone.page.getByRole('main').getByText('Typed anew')).toBeVisible();
+  expect((await phone.database()).exec('SELECT data FROM set_aside')[0].values).toEqual([['{"te']]);
 });
 
 test('corrupt settings are reported, and the work is still there', async ({ phone }) => {

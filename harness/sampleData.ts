@@ -33,6 +33,7 @@ type Amounts = {
   note?: string;
 };
 
+export const FEW: Amounts = { assessments: 6, reports: 1, runs: 2, entries: 0 };
 export const USUAL: Amounts = { assessments: 50, reports: 20, runs: 10, entries: 100 };
 
 /** A database made by the app's own commands, with a history that ends shortly before `until`. */

@@ -23,7 +23,6 @@ export function RunbookScreen({ route, navigation }: ToolsProps<'Runbook'>) {
       footer={
         <ActionButton
           grow
-
           icon="play-arrow"
           label="Start"
           onPress={() => attempt({ runbook }, ({ id }) => navigation.replace('Run', { runId: id }))}

@@ -51,7 +51,6 @@ export function RunbooksScreen({ navigation }: ToolsProps<'Runbooks'>) {
                       />
                       <ActionButton
                         small
-
                         testID={`runbook-start-${id}`}
                         icon="play-arrow"
                         label="Start"

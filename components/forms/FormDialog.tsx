@@ -7,7 +7,10 @@ import { TextField, type TextFieldProps } from './TextField';
 
 type Typed = Record<string, string>;
 
-export type FormDialogProps<Output> = Pick<DialogProps, 'title' | 'message' | 'onClose'> & {
+export type FormDialogProps<Output> = Pick<
+  DialogProps,
+  'title' | 'message' | 'onClose' | 'children'
+> & {
   schema: z.ZodType<Output, Typed>;
   fields: Record<string, Omit<TextFieldProps, 'value'>>;
   initial?: Typed;
@@ -21,8 +24,18 @@ export type FormDialogProps<Output> = Pick<DialogProps, 'title' | 'message' | 'o
 
 /** A dialog of text fields, checked by one schema. */
 export function FormDialog<Output>(props: FormDialogProps<Output>) {
-  const { schema, fields, initial, confirmLabel, danger, onType, onSubmit, preview, ...dialog } =
-    props;
+  const {
+    schema,
+    fields,
+    initial,
+    confirmLabel,
+    danger,
+    onType,
+    onSubmit,
+    preview,
+    children,
+    ...dialog
+  } = props;
   const { control, handleSubmit } = useForm<Typed, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: Object.fromEntries(
@@ -58,6 +71,7 @@ export function FormDialog<Output>(props: FormDialogProps<Output>) {
         />
       ))}
       {checked.success && preview?.(checked.data)}
+      {children}
     </Dialog>
   );
 }

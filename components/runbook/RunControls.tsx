@@ -28,19 +28,11 @@ export function RunControls({ run, onTimeline, onSummary }: Props) {
         <Txt kind="tab">Timeline</Txt>
       </Tap>
       {run.state === 'running' && (
-        <ActionButton
-          grow
-
-          testID="run-pause"
-          icon="pause"
-          label="Pause"
-          onPress={act('pause')}
-        />
+        <ActionButton grow testID="run-pause" icon="pause" label="Pause" onPress={act('pause')} />
       )}
       {run.state === 'paused' && (
         <ActionButton
           grow
-
           testID="run-resume"
           icon="play-arrow"
           label="Resume"

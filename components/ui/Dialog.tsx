@@ -38,7 +38,6 @@ export function Dialog({ title, message, confirm, onClose, children }: DialogPro
               <ActionButton
                 small
                 grow
-
                 testID="confirm"
                 look={confirm.danger ? 'danger' : 'solid'}
                 label={confirm.label}

@@ -4,11 +4,10 @@ import { ActivityIndicator, KeyboardAvoidingView, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/tokens';
 import type { Stored } from '@/lib/hooks/useStored';
-import { counted } from '@/lib/rules/format';
 import { themed, usePalette } from './appearance';
-import { ActionButton, GlyphButton } from './buttons';
+import { GlyphButton } from './buttons';
 import { layout, Row, Stack } from './layout';
-import { Callout, EmptyState } from './messages';
+import { EmptyState, ReadFailure, Unreadable } from './messages';
 import { Txt, type Tone } from './Txt';
 
 type Props = {
@@ -53,13 +52,7 @@ function NotFound() {
 
 function Absent({ source }: { source: Stored<unknown> }) {
   const { muted } = usePalette();
-  if (source.error) {
-    return (
-      <EmptyState icon="error-outline" title="Could not read your data" hint={source.error.message}>
-        <ActionButton small look="outline" label="Try again" onPress={source.retry} />
-      </EmptyState>
-    );
-  }
+  if (source.error) return <ReadFailure error={source.error} retry={source.retry} />;
   return source.data === null ? (
     <NotFound />
   ) : (
@@ -118,9 +111,7 @@ export function PageFrame(props: Props) {
       <View style={layout.grow}>
         {source?.unreadable ? (
           <View style={[layout.column, styles.damage]}>
-            <Callout problem>
-              {`${counted(source.unreadable, 'saved item')} could not be read. The rest are shown, and nothing was deleted.`}
-            </Callout>
+            <Unreadable count={source.unreadable} />
           </View>
         ) : null}
         <View role="main" style={[layout.grow, sides]}>

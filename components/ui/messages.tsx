@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { radius, space } from '@/constants/tokens';
+import { counted } from '@/lib/rules/format';
 import { themed } from './appearance';
-import { TextButton } from './buttons';
+import { ActionButton, TextButton } from './buttons';
 import { Glyph, type GlyphName } from './Glyph';
 import { layout, Row, Stack } from './layout';
 import { Txt } from './Txt';
@@ -21,6 +22,14 @@ export function Callout({ icon = 'info-outline', problem, children }: CalloutPro
   );
 }
 
+export function Unreadable({ count }: { count: number }) {
+  return (
+    <Callout problem>
+      {`${counted(count, 'saved item')} could not be read. The rest are shown, and nothing was deleted.`}
+    </Callout>
+  );
+}
+
 type EmptyProps = { icon: GlyphName; title: string; hint: string; children?: ReactNode };
 
 export function EmptyState({ icon, title, hint, children }: EmptyProps) {
@@ -36,6 +45,14 @@ export function EmptyState({ icon, title, hint, children }: EmptyProps) {
       </Txt>
       {children}
     </Stack>
+  );
+}
+
+export function ReadFailure({ error, retry }: { error: Error; retry: () => void }) {
+  return (
+    <EmptyState icon="error-outline" title="Could not read your data" hint={error.message}>
+      <ActionButton small look="outline" label="Try again" onPress={retry} />
+    </EmptyState>
   );
 }
 

@@ -39,7 +39,6 @@ type SettingsState = { settings: Settings; damaged: boolean };
 
 export const useSettingsStore = create<SettingsState>(() => ({
   settings: DEFAULTS,
-
   damaged: false,
 }));
 
