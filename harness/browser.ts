@@ -49,27 +49,26 @@ export async function storedFiles(page: Page, origin: string, bytes?: Uint8Array
         await navigator.storage.getDirectory()
       ).getDirectoryHandle('expo-sqlite');
       const found = [];
-      for await (const handle of folder.values()) {
+      for (const handle of await Array.fromAsync(folder.values())) {
         if (handle.kind !== 'file') continue;
+        // The app's worker lets go of its files a moment after the page has gone.
+        let out;
+        for (let tries = 0; !out; tries += 1) {
+          out = await handle.createWritable({ keepExistingData: true }).catch((error) => {
+            if (tries > 300) throw error;
+            return new Promise<undefined>((resolve) => setTimeout(resolve, 50));
+          });
+        }
         const isDatabase = (await (await handle.getFile()).slice(0, 512).text()).includes(
           `${name}\0`,
         );
-        // The app's worker lets go of its files a moment after the page has gone.
-        for (let tries = 0; isDatabase && replacement; tries += 1) {
-          const out = await handle.createWritable({ keepExistingData: true }).catch((error) => {
-            if (tries > 100) throw error;
-            return new Promise<void>((resolve) => setTimeout(resolve, 50));
-          });
-          if (!out) continue;
+        if (replacement) {
+          // Every file is emptied: a leftover journal would be rolled back into the new database.
           await out.truncate(HEADER);
-          await out.write({
-            type: 'write',
-            position: HEADER,
-            data: Uint8Array.fromBase64(replacement),
-          });
-          await out.close();
-          break;
+          await out.seek(HEADER);
+          if (isDatabase) await out.write(Uint8Array.fromBase64(replacement));
         }
+        await (replacement ? out.close() : out.abort());
         const content = new Uint8Array(await (await handle.getFile()).slice(HEADER).arrayBuffer());
         found.push({ isDatabase, base64: content.toBase64() });
       }
