@@ -16,6 +16,7 @@ import type { ToolsProps } from '../routes';
 export function HistoryScreen({ route, navigation }: ToolsProps<'History'>) {
   const { tool } = route.params;
   const source = useAssessmentHistory(tool);
+  const hasResults = !!source.data?.rows.length;
   return (
     <PageFrame
       title={`${TOOL_NAMES[tool]} history`}
@@ -24,11 +25,13 @@ export function HistoryScreen({ route, navigation }: ToolsProps<'History'>) {
         <>
           <ActionButton
             grow
-            look="outline"
+            look={hasResults ? 'outline' : 'solid'}
             label="Assess"
             onPress={() => navigation.navigate('Assess', { tool }, { pop: true })}
           />
-          <ActionButton grow label="Open report" onPress={() => navigation.navigate('Report')} />
+          {hasResults && (
+            <ActionButton grow label="Open report" onPress={() => navigation.navigate('Report')} />
+          )}
         </>
       }
     >
