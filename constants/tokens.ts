@@ -70,6 +70,6 @@ export const typeScale = {
   tab: { face: faces.semibold, size: 11, line: 16, most: 1 },
 } as const;
 
-export const space = { xs: 4, sm: 8, md: 12, card: 14, page: 16, xl: 24 } as const;
+export const space = { xs: 4, sm: 8, row: 10, md: 12, card: 14, page: 16, xl: 24 } as const;
 export const radius = { field: 8, button: 10, card: 12, pill: 999 } as const;
 export const size = { touch: 44, action: 56, column: 720, dialog: 440 } as const;

@@ -166,6 +166,7 @@ test('deleting a run keeps its incident', async ({ phone }) => {
 test('a run with 1,000 entries and a full note on every step opens, scrolls and exports whole', async ({
   phone,
 }, testInfo) => {
+  test.setTimeout(300_000);
   const note = `${'Checked the logs. '.repeat(27)}End of a note.`;
   const { bytes, ids } = await sampleDatabase({
     assessments: 0,
@@ -182,11 +183,21 @@ test('a run with 1,000 entries and a full note on every step opens, scrolls and 
   expect(text.split(`Note: ${note}`)).toHaveLength(other.steps.length + 1);
 
   await phone.press('Timeline');
-  await phone.text('Reviewed batch 1000 ').hover();
-  await expect(async () => {
-    await phone.page.mouse.wheel(0, 20_000);
-    await expect(phone.text(/^Started “/)).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [50], timeout: 90_000 });
+  const batch = (number) => phone.text(`Reviewed batch ${number} of`);
+  const top = async (number) => (await batch(number).boundingBox()).y;
+  const scrollTo = (row) =>
+    expect
+      .poll(() => phone.page.mouse.wheel(0, 2000).then(() => row.isVisible()), {
+        intervals: [50],
+        timeout: 120_000,
+      })
+      .toBe(true);
+  await batch(1000).hover();
+  const pitch = (await top(999)) - (await top(1000));
+  await scrollTo(batch(500));
+  // The rows that are no longer drawn keep their exact room, or the list would lose its place.
+  await expect.poll(async () => (await top(500)) - (await top(1000))).toBe(500 * pitch);
+  await scrollTo(phone.text(/^Started “/));
 
   await phone.press('Back');
   const pdf = await phone.exportPdf();

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/tokens';
 import { Stack } from './layout';
 import { bodyStyle } from './ScrollBody';
 
@@ -20,8 +21,8 @@ export function ListBody<Item extends { id: string }>(props: Props<Item>) {
     <FlatList
       tabIndex={0}
       data={items}
-      renderItem={({ item, index }) => render(item, index)}
-      ListHeaderComponent={header ? <Stack>{header}</Stack> : null}
+      renderItem={({ item, index }) => <View style={styles.spaced}>{render(item, index)}</View>}
+      ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
       ListEmptyComponent={empty}
       onEndReached={onEnd}
       onEndReachedThreshold={0.3}
@@ -31,3 +32,6 @@ export function ListBody<Item extends { id: string }>(props: Props<Item>) {
     />
   );
 }
+
+// Not `gap`: FlatList leaves that out of its measurements, and a long list then loses its place.
+const styles = StyleSheet.create({ spaced: { paddingBottom: space.row } });

@@ -55,12 +55,12 @@ export function ScrollBody({ ref, children }: { ref?: Ref<Scroller>; children: R
         revealField();
       }}
     >
-      <View ref={content} collapsable={false} style={bodyStyle}>
+      <View ref={content} collapsable={false} style={[bodyStyle, styles.spaced]}>
         <FocusedFieldContext value={follow}>{children}</FocusedFieldContext>
       </View>
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ body: { padding: space.page, gap: 10 } });
+const styles = StyleSheet.create({ body: { padding: space.page }, spaced: { gap: space.row } });
 export const bodyStyle = [layout.column, styles.body];
