@@ -5,6 +5,7 @@ import { expect, test } from './phone';
 
 const checkbox = (phone, options = {}) => phone.page.getByRole('checkbox', options);
 const inPage = (phone, text) => phone.page.getByRole('main').getByText(text);
+const pageWithout = (phone, gone) => phone.page.locator('body', { hasNot: gone });
 
 /** A flow through a dialog: the button that opens it, and what to type in which field. */
 async function inDialog(phone, path, opener, done, label = undefined, value = 'Kept') {
@@ -36,14 +37,9 @@ async function inNote(phone, path, opener) {
 const FLOWS = {
   async 'answering an assessment'(phone) {
     const retry = phone.button('Not saved. Try again');
-    const answer = phone.id(/^control-/).first();
-    await phone.open('/tools/coverage');
-    await answer.waitFor();
-    return {
-      write: () => answer.click(),
-      retry: () => retry.click(),
-      done: phone.page.locator('body', { hasNot: retry }).getByRole('switch', { checked: true }),
-    };
+    const done = pageWithout(phone, retry).getByRole('switch', { checked: true });
+    const flow = await onTap(phone, '/tools/coverage', phone.id(/^control-/), done);
+    return { ...flow, retry: () => retry.click() };
   },
   'saving an assessment': (phone) =>
     inDialog(phone, '/tools/scorecard', 'Save', phone.button(/Kept.*Latest/), 'Label'),
@@ -67,7 +63,7 @@ const FLOWS = {
       phone,
       '/tools/incidents',
       'Delete this incident',
-      phone.page.locator('body', { hasNot: phone.text('Delete this incident?') }),
+      pageWithout(phone, phone.text('Delete this incident?')),
     ),
 
   'starting a second run': (phone) =>
@@ -157,7 +153,7 @@ const FLOWS = {
       phone,
       '/guide/bookmarks',
       phone.button('Remove bookmark'),
-      phone.page.locator('body', { hasNot: phone.button('Remove bookmark').nth(3) }),
+      pageWithout(phone, phone.button('Remove bookmark').nth(3)),
     ),
 };
 

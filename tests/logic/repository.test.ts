@@ -8,13 +8,13 @@ import { createRepository, ErasedError } from '@/lib/db/repository';
 import { openSqliteDriver } from '@/lib/db/sqliteDriver';
 import { tables } from '@/lib/db/tables';
 import { createRun } from '@/lib/rules/runMachine';
-import { at, dump, sqlRepository, tableNames } from './support';
+import { at, dump, sqlDriver, sqlRepository, tableNames } from './support';
 
 const draft = (id, owner = '', note = 'text') => ({ ...blankDraft(id, owner), text: { note } });
 const ids = (rows) => rows.map(({ id }) => id);
 
 describe.each([
-  ['SQLite', () => disk.load().then(openSqliteDriver)],
+  ['SQLite', sqlDriver],
   ['memory', async () => createMemoryDriver()],
 ])('the repository on %s', (_, openDriver) => {
   let driver, repository;

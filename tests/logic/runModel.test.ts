@@ -1,12 +1,10 @@
 import * as fc from 'fast-check';
 import { PHASES } from '@/constants/vocabulary';
-import { disk } from '@/harness/standIns/expoSqlite';
 import { actOnRun, bankRunningRun, startRun } from '@/lib/commands/runs';
 import { createMemoryDriver } from '@/lib/db/memoryDriver';
 import { createRepository } from '@/lib/db/repository';
-import { openSqliteDriver } from '@/lib/db/sqliteDriver';
 import { activeMs, phaseTimeMs } from '@/lib/rules/runTime';
-import { runner, SEEDED } from './support';
+import { runner, SEEDED, sqlDriver } from './support';
 
 const runbook = {
   id: 'drill',
@@ -173,7 +171,7 @@ async function play(events, realDriver) {
 // falls but by a correction, that it stands still unless running, and that nothing stored is lost.
 test.each([
   ['memory', 2000, async () => createMemoryDriver()],
-  ['SQLite', 150, () => disk.load().then(openSqliteDriver)],
+  ['SQLite', 150, sqlDriver],
 ])('on %s, %i random histories match a plain stopwatch', (_, numRuns, openDriver) =>
   fc.assert(
     fc.asyncProperty(fc.array(event, { minLength: 10, maxLength: 30 }), async (events) =>

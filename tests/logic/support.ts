@@ -15,10 +15,9 @@ export const at = (time: string | number) => ({
   launch: `${Math.random()}`,
 });
 
-export async function sqlRepository(bytes?: Uint8Array) {
-  await disk.load(bytes);
-  return createRepository(await openSqliteDriver());
-}
+export const sqlDriver = (bytes?: Uint8Array) => disk.load(bytes).then(openSqliteDriver);
+
+export const sqlRepository = (bytes?: Uint8Array) => sqlDriver(bytes).then(createRepository);
 
 export const memoryRepository = () => createRepository(createMemoryDriver());
 
